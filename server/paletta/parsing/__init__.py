@@ -1,0 +1,1 @@
+"""Pure functions that read the official Italian text."""
