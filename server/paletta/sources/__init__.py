@@ -1,0 +1,1 @@
+"""Adapters that download and validate the official lists."""
