@@ -12,6 +12,7 @@ from paletta.parsing.place_names import (
     REGION_NAMES,
     TERRITORY,
     remove_homonyms,
+    replace_towns,
 )
 
 _REGIONAL_RELEVANCES = ("REGIONALE", "INTERREGIONALE")
@@ -20,6 +21,10 @@ _REGIONAL_SECTORS = (Sector.FLIGHT, Sector.TRAIN)
 
 # `GARANTITA ASSISTENZA AI VOLI DA E PER GLI AEROPORTI DELLA REGIONE LIGURIA`
 _GUARANTEE = re.compile(r"\bGARANTIT[OAIE]\b[^;]*")
+# `SOC. CFP DI BOLOGNA OPERANTE NELLA REGIONE FRIULI`, `DOIT ANCONA UT PESCARA`
+_HEAD_OFFICE = re.compile(
+    rf"\b(?:DI|DOIT) {PROVINCE_NAMES.pattern} (?=OPERANT[EI] NELLA REGIONE|UT )"
+)
 _STRAIT_OF_MESSINA = re.compile(r"\b(?:STRETTO DI MESSINA|AREA (?:DELLO )?STRETTO)\b")
 
 
@@ -71,6 +76,7 @@ def _get_scope(relevance: str, sector: Sector, listed_area: AffectedArea) -> Sco
 def _find_staff_areas(staff: str) -> list[AffectedArea]:
     """Return every place in `staff` that is not part of a company's name."""
     text = remove_homonyms(mask_companies(remove_exclusions(fold_text(staff))))
+    text = _HEAD_OFFICE.sub("", replace_towns(text))
     return AREA_NAMES.find_values(_STRAIT_OF_MESSINA.sub("MESSINA E REGGIO CALABRIA", text))
 
 

@@ -4,12 +4,11 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from paletta.parsing.name_boundaries import BOUNDARY_WORD, GRAMMAR_WORD, LEGAL_FORM
+from paletta.parsing.name_boundaries import BOUNDARY_WORD, GENERIC_WORD, LEGAL_FORM, NON_NAME_WORD
 from paletta.parsing.phrases import (
     PhraseTable,
     fold_text,
     format_title_case,
-    join_patterns,
     load_table,
     remove_exclusions,
 )
@@ -37,40 +36,39 @@ _KNOWN_NAMES = PhraseTable(
 
 # A marker announces a name (`SOC.`) or a list of names (`SOCC.`).
 _PLURAL_MARKER = r"SOCC|DELLE SOC(?:IETA)?|COMPAGNIE(?: AEREE)?"
-_SINGULAR_MARKER = r"SOC(?:IETA)?(?: DI NAVIGAZIONE)?|SC|COMPAGNIA(?: AEREA)?|GRUPPO"
+_TRADE = r"DI (?:NAVIGAZIONE|HANDLING|VIGILANZA|GESTIONE|TRASPORT[OI]|TPL)(?: AEROPORTUALE)?"
+_SINGULAR_MARKER = rf"SOC(?:IETA)?(?: {_TRADE})?|SC|COMPAGNIA(?: AEREA| {_TRADE})?|GRUPPO"
 _NAME_OR_MARKER = re.compile(
     rf"(?P<name>{_DISTINCTIVE_NAMES.pattern})"
-    rf"|\b(?:(?P<plural>{_PLURAL_MARKER})|{_SINGULAR_MARKER})(?: [:,])? "
+    rf"|\b(?:(?P<plural>{_PLURAL_MARKER})|{_SINGULAR_MARKER})(?: [:,-])? "
     r"|\b(?=CONSORZIO )"
 )
 # `SOCC. TPL REGIONE UMBRIA BUSITALIA`: the sector and its territory can precede the names.
 _LIST_HEADING = re.compile(
     rf"(?:TPL|TRASPORTO PUBBLICO(?: LOCALE)?)(?! LINEA| FVG)(?: REGIONE {AREA_NAMES.pattern})? ?"
 )
-_SEPARATOR = re.compile(rf"(?: (?:{LEGAL_FORM}|ITALIA|[A-Z]\b(?= ,))){{0,2}} (?:[,;/-]|ED?) ")
+# `RYANAIR LIMITED,`, `CAPTRAIN I.,`, `CMT TERNI,`
+_NAME_SUFFIX = rf"{LEGAL_FORM}|ITALIA|(?:I|{AREA_NAMES.pattern})(?= ,)"
+_SEPARATOR = re.compile(rf"(?: (?:{_NAME_SUFFIX})){{0,2}} (?:[,/-]|ED?) ")
 _FORMER_NAME = re.compile(r"\( EX [^()]*\)")
 
-# These words start a name and do not identify it: `FERROVIE DEL GARGANO`, `AEROPORTI DI PUGLIA`.
-_GENERIC_WORD = join_patterns(
-    """
-    AEROPORT[OI] AIR AUTOLINEE AUTOSERVIZI AUTOSTRAD[AE] AZIENDA CONSORZIO COOP COOPERATIVA
-    FERROVI[AE] IL LA LE L LINEE METRO MOBILITA NUOVA PORTO SERVIZI STABILE TERMINAL TRASPORTI
-    """.split()  # noqa: SIM905
+_NEXT_WORD = (
+    rf"(?!{BOUNDARY_WORD}|{AREA_NAMES.pattern}|{_DISTINCTIVE_NAMES.pattern})[A-Z]{{2,20}}\b"
 )
-_NEXT_WORD = rf"(?!{BOUNDARY_WORD}|{AREA_NAMES.pattern}|{_DISTINCTIVE_NAMES.pattern})[A-Z]{{2,20}}\b"
+# `FERROVIE DEL` or `UMBRIA`: the word after it belongs to the name, even a place or a unit.
+_NAME_PREFIX = rf"(?:{GENERIC_WORD} ){{1,3}}(?:(?:DI|DEL|DELL[AEO]?|DEI) )?|{AREA_NAMES.pattern} "
+# `ROSSI`, `5T`, `L'OPEROSA`, `B & B`
+_FIRST_WORD = r"[A-Z] & [A-Z]|(?:[A-Z] )?\w{2,20}|\d"
 _NAME_START = (
-    rf"(?:(?:{_GENERIC_WORD} ){{1,3}}(?:(?:DI|DEL|DELL[AEO]?|DEI) )?)?"
-    rf"(?:(?:[A-Z] ){{2,6}}(?<!S [APR] )[A-Z]\b"  # `A T A F`
-    rf"|(?!{GRAMMAR_WORD}|(?:COMPAGNIA|GRUPPO|SOCIETA)\b)(?:[A-Z] )?\w{{2,20}}\b)"
+    rf"(?:{_NAME_PREFIX})?(?!{NON_NAME_WORD}|(?:COMPAGNIA|GRUPPO|SOCIETA)\b)(?:{_FIRST_WORD})\b"
 )
 _NAME_IN_LIST = re.compile(rf"{_NAME_START}(?: (?:& )?{_NEXT_WORD}){{0,3}}")
 # Outside a list, `E` joins the parts of one name: `ROSSI E FIGLI`.
 _SINGLE_NAME = re.compile(rf"{_NAME_START}(?: (?:[&E] )?{_NEXT_WORD}){{0,3}}")
 
-_INITIALS = re.compile(r"\b[A-Z](?: [A-Z]\b)+")
 _MAX_ACRONYM_LENGTH = 4
 _SHORT_WORDS = re.compile(
-    r"AIR|ALA|AUTO|BLU|BLUE|BUS|CITY|COOP|EURO|FAST|FLY|IL|L|LA|LE|NEW|RAIL|SAN|SKY|STAR"
+    r"AIR|ALA|AUTO|BLU|BLUE|BUS|CITY|COOP|DE|EURO|FAST|FLY|IL|L|LA|LE|NEW|RAIL|SAN|SKY|STAR"
 )
 _CONSONANTS = re.compile(r"[^AEIOUY]{2,}")
 
@@ -106,7 +104,7 @@ def _read_names(text: str, position: int, *, is_list: bool) -> Iterator[_Mention
 
     Unless `is_list`, a joined name must be a known one: `SOC. EAV, PERSONALE VIAGGIANTE`.
     """
-    if heading := _LIST_HEADING.match(text, position):
+    if is_list and (heading := _LIST_HEADING.match(text, position)):
         position = heading.end()
     unknown_name: re.Pattern[str] | None = _NAME_IN_LIST if is_list else _SINGLE_NAME
     while mention := _read_name(text, position, unknown_name):
@@ -121,16 +119,15 @@ def _read_names(text: str, position: int, *, is_list: bool) -> Iterator[_Mention
 def _read_name(text: str, position: int, unknown_name: re.Pattern[str] | None) -> _Mention | None:
     if match := _KNOWN_NAMES.regex.match(text, position):
         return _Mention(_KNOWN_NAMES.find_values(match[0])[0], *match.span())
-    if unknown_name and (match := unknown_name.match(text, position)):
-        return _Mention(_format_name(match[0]), *match.span())
-    return None
+    match = unknown_name.match(text, position) if unknown_name else None
+    if match is None or AREA_NAMES.get_value(match[0]):
+        return None
+    return _Mention(_format_name(match[0]), *match.span())
 
 
 def _format_name(folded_name: str) -> str:
     """Return the display name of a company that is not in the table."""
-    name = _INITIALS.sub(lambda match: match[0].replace(" ", ""), folded_name)
-    name = name.replace("F LLI ", "FRATELLI ")
-    words = format_title_case(name).split()
+    words = format_title_case(folded_name).split()
     return " ".join(
         word.upper() if _is_acronym(word.upper(), is_first=index == 0) else word
         for index, word in enumerate(words)

@@ -4,7 +4,6 @@ import re
 
 from paletta.geography import REGIONS
 from paletta.parsing.companies import mask_companies
-from paletta.parsing.name_boundaries import BOUNDARY_WORD
 from paletta.parsing.phrases import (
     PhraseTable,
     fold_text,
@@ -16,8 +15,8 @@ from paletta.parsing.place_names import (
     AREA_LIST,
     AREA_NAMES,
     PROVINCE_CODE,
-    REGION_NAMES,
     TERRITORY,
+    TOWN,
     remove_homonyms,
 )
 
@@ -25,12 +24,17 @@ from paletta.parsing.place_names import (
 _MAX_PLACE_COUNT = 3
 
 _TABLE = load_table("location_names.toml")
-_TOWN_NAMES = {town: town for town in (*_TABLE["towns"], *_TABLE["airport_towns"])} | {
+_CAPITAL_NAMES = {
     capital: province.name if capital == province.italian_name else capital
     for region in REGIONS
     for province in region.provinces
     for capital in province.capitals
 }
+_TOWN_NAMES = (
+    _CAPITAL_NAMES
+    | {town: town for town in (*_TABLE["towns"], *_TABLE["airport_towns"])}
+    | _TABLE["town_aliases"]
+)
 _AIRPORT_NAMES = {
     spelling: name for name, spellings in _TABLE["airports"].items() for spelling in spellings
 }
@@ -38,36 +42,39 @@ _TOWNS = PhraseTable(_TOWN_NAMES)
 _NAMED_AIRPORTS = PhraseTable(_AIRPORT_NAMES)
 _AIRPORTS = PhraseTable(_TOWN_NAMES | _TABLE["airport_towns"] | _AIRPORT_NAMES)
 
-# `APT` is an airport only before a place, and `C.A.` is ENAV's centro aeroportuale.
-_AIRPORT_WORD = re.compile(r"\b(?:AE?ROPORT\w+|AIRPORT|APT|C A|TWR|SCALI)\b")
+_AIRPORT_WORD = re.compile(r"\b(?:AE?ROPORT\w+|AIRPORT)\b")
+# `C.A.` is a centro aeroportuale. `SOC. APT` is a bus company, and `(CA)` is Cagliari.
+_AIRPORT_ABBREVIATION = re.compile(r"(?<!SOC )(?<!\( )\b(?:APT|CA|TWR)\b")
+# An area control centre carries a town's name and is not that town's airport.
 _CONTROL_CENTRE = re.compile(r"\bACC\b")
 _STRAIT_OF_MESSINA = re.compile(r"\bSTRETTO\b")
 _PORT_WORD = re.compile(r"\bPORT[OI] (?:\( \w+ \) )?(?=DI )")
 # The infrastructure manager's districts carry a town's name and cover whole regions.
 _DISTRICT = re.compile(rf"\b(?:DOIT|DTP|DISTRETTO|DIPARTIMENTO \w+ \() {AREA_LIST}")
 
-_TOWN_WORD = rf"(?:(?!{BOUNDARY_WORD})[A-Z]{{2,20}}\b)"
-_TOWN = rf"(?:S (?:, )?)?{_TOWN_WORD}(?: (?:(?:-|SULL?|DELLA|DEL|AL|D) )?{_TOWN_WORD}){{0,2}}"
-_MORE_TOWNS = rf"(?: (?:,|ED?) {_TOWN}){{0,5}}"
+_REGION_WITH_TOWN = re.compile(r"\b(?:VENEZIA (?:- )?GIULIA|VAL(?:LE)? D AOSTA)\b")
+
+_MORE_TOWNS = rf"(?: (?:,|ED?) {TOWN}){{0,5}}"
 # The context shows that an unlisted name is a town.
 _TOWN_LIST = re.compile(
-    rf"\bDI (?P<before_code>{_TOWN}{_MORE_TOWNS}) \( {PROVINCE_CODE} \)"
-    rf"|\b(?:COMUN[EI]|COMUNALE) DI (?P<municipality>{_TOWN}{_MORE_TOWNS})"
+    rf"\bDI (?P<before_code>{TOWN}{_MORE_TOWNS}) \( {PROVINCE_CODE} \)"
+    rf"|\b(?:COMUN[EI]|COMUNALE) DI (?P<municipality>{TOWN}{_MORE_TOWNS})(?: \( \w\w \))?"
     rf"|\bDI (?P<with_known_town>{_TOWNS.pattern}{_MORE_TOWNS})$"
 )
 
 
 def parse_location(staff: str) -> str | None:
     """Return the airports, ports or towns that `staff` names, or None when it names none."""
-    text = remove_homonyms(mask_companies(remove_exclusions(fold_text(staff))))
+    included_staff = remove_exclusions(fold_text(staff))
+    text = remove_homonyms(mask_companies(included_staff))
     if _STRAIT_OF_MESSINA.search(text):
         return "Strait of Messina"
-    if airports := _find_airports(text):
+    if _mentions_airport(included_staff) and (airports := _find_places(_AIRPORTS, text)):
         return _format_places(_shorten_airports(airports), "{} airport", "{} airports")
-
-    text = REGION_NAMES.regex.sub(";", _DISTRICT.sub(";", TERRITORY.sub(";", text)))
     if port_word := _PORT_WORD.search(text):
         return _format_places(_find_towns(text[port_word.end() :]), "Port of {}", "Ports of {}")
+    if TERRITORY.search(text) or _DISTRICT.search(text):
+        return None  # A town beside a territory is a head office, or only a part of the territory.
     return _format_places(_find_towns(text), "{}", "{}")
 
 
@@ -78,12 +85,13 @@ def remove_places(text: str) -> str:
     return text
 
 
-def _find_airports(text: str) -> list[str]:
-    if _CONTROL_CENTRE.search(text):
-        return []
-    if _AIRPORT_WORD.search(text) or _NAMED_AIRPORTS.regex.search(text):
-        return _AIRPORTS.find_values(TERRITORY.sub(";", text).replace("FRIULI VENEZIA", ""))
-    return []
+def _mentions_airport(text: str) -> bool:
+    regexes = (_AIRPORT_WORD, _AIRPORT_ABBREVIATION, _NAMED_AIRPORTS.regex)
+    return any(regex.search(text) for regex in regexes) and not _CONTROL_CENTRE.search(text)
+
+
+def _find_places(table: PhraseTable[str], text: str) -> list[str]:
+    return table.find_values(_REGION_WITH_TOWN.sub(";", text))
 
 
 def _shorten_airports(airports: list[str]) -> list[str]:
@@ -98,22 +106,18 @@ def _find_towns(text: str) -> list[str]:
     towns: list[str] = []
     position = 0
     for match in _TOWN_LIST.finditer(text):
-        towns += _TOWNS.find_values(text[position : match.start()])
+        towns += _find_places(_TOWNS, text[position : match.start()])
         names = match["before_code"] or match["municipality"] or match["with_known_town"]
         towns += _read_town_list(names)
         position = match.end()
-    return list(dict.fromkeys(towns + _TOWNS.find_values(text[position:])))
+    return list(dict.fromkeys(towns + _find_places(_TOWNS, text[position:])))
 
 
 def _read_town_list(names: str) -> list[str]:
     return [
-        _TOWNS.get_value(name) or _format_town(name)
+        _TOWNS.get_value(name) or format_title_case(name)
         for name in re.split(r" (?:,|ED?) ", names.replace("S , ", "S "))
     ]
-
-
-def _format_town(name: str) -> str:
-    return re.sub(r"^S ", "S. ", format_title_case(name).replace(" - ", "-"))
 
 
 def _format_places(names: list[str], singular: str, plural: str) -> str | None:

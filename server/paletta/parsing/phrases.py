@@ -11,12 +11,13 @@ from paletta.parsing.text import normalize_text
 Value = TypeVar("Value")
 
 _TOKEN = re.compile(r"[A-Z0-9]+|[,;:()&/-]")
+_DOTTED_ABBREVIATION = re.compile(r"\b(?!SOC\.)(?:[A-Z]{1,3}\.){1,8}[A-Z]{1,3}\b")
 _EXCLUSION_WORD = r"\b(?:ESCLUS[OAIE]|ESCLUSIONE|ECCEZIONE|ECCETTO|TRANNE)\b"
 _EXCLUSION = re.compile(rf"(?<=\( ){_EXCLUSION_WORD}[^)]*|{_EXCLUSION_WORD}[^;]*")
 
 _PARTICLES = frozenset({"DI", "DEL", "DELLA", "DELLO", "DEI", "DEGLI", "DELLE", "E", "ED", "SUL"})
 _ELIDED_PARTICLE = re.compile(r"\b(L|D|Dell|Sull|Sant) ")
-_ACCENTED_WORDS = {"MOBILITA": "Mobilità", "SOCIETA": "Società", "CITTA": "Città"}
+_SPELLINGS = {"MOBILITA": "Mobilità", "CITTA": "Città", "FLLI": "Fratelli", "S": "S."}
 
 
 def load_table(file_name: str) -> dict[str, Any]:
@@ -27,9 +28,13 @@ def load_table(file_name: str) -> dict[str, Any]:
 def fold_text(text: str) -> str:
     """Return the words and separators of `text` in upper case, joined by single spaces.
 
-    Periods and apostrophes are dropped, so `Soc.Kyma Mobilità` equals `SOC. KYMA MOBILITA'`.
+    Periods and apostrophes are dropped, so `Soc.Kyma Mobilità` equals `SOC. KYMA MOBILITA'`
+    and `CO.TRA.L.` equals `COTRAL`.
     """
-    return " ".join(_TOKEN.findall(normalize_text(text)))
+    undotted = _DOTTED_ABBREVIATION.sub(
+        lambda match: match[0].replace(".", ""), normalize_text(text)
+    )
+    return " ".join(_TOKEN.findall(undotted))
 
 
 def remove_exclusions(text: str) -> str:
@@ -45,10 +50,10 @@ def join_patterns(patterns: Iterable[str]) -> str:
 def format_title_case(name: str) -> str:
     """Return the folded `name` as an Italian proper noun: `Trezzo sull'Adda`."""
     words = [
-        word.lower() if word in _PARTICLES else _ACCENTED_WORDS.get(word, word.capitalize())
+        word.lower() if word in _PARTICLES else _SPELLINGS.get(word, word.capitalize())
         for word in name.split()
     ]
-    return _ELIDED_PARTICLE.sub(_format_elision, " ".join(words))
+    return _ELIDED_PARTICLE.sub(_format_elision, " ".join(words)).replace(" - ", "-")
 
 
 def _format_elision(match: re.Match[str]) -> str:

@@ -29,11 +29,15 @@ _NEUTRAL_WORD = re.compile(join_patterns(_TABLE["neutral_words"]))
 _WORKFORCE_WORD = re.compile(r"\b(?:PERSONALE|LAVORAT\w+|DIPENDENTI|ADDETTI|GENERALE|FERMO)\b")
 _WORD = re.compile(r"\w")
 
-# `ANCHE IN APPALTO` and `E APPALTI` add contractors to a wider strike.
-_CONTRACT = re.compile(
-    r"(?<!ANCHE IN )(?<!\bE )(?<!\bED )(?<!\bE DEGLI )(?<!, )\b(?:APPALT[OI]|SOMMINISTRAT[OI])\b"
+_CONTRACT = re.compile(r"\b(?:APPALT[OI]|SOMMINISTRAT[OI])\b")
+# `ANCHE IN APPALTO` and `E DEGLI APPALTI` add contractors to a wider strike.
+_ADDED_CONTRACT = re.compile(
+    rf"(?:,|\b(?:ED?|ANCHE|COMPRES.|INCLUS.)) (?:\w+ ){{0,4}}{_CONTRACT.pattern}"
 )
-_CLIENT = re.compile(rf"\bPRESSO (?:LA )?(?:SOC )?{COMPANY_MASK}")
+_CLIENT = re.compile(rf"\b(?:PRESSO|PULIZI[AE](?: \w+){{0,6}}) (?:LA )?(?:SOC )?{COMPANY_MASK}")
+
+# Any part of such a company's staff has the company's trade. ENAV has planners too.
+_UNIFORM_GROUPS = (StaffGroup.GROUND_HANDLING, StaffGroup.SECURITY, StaffGroup.MAINTENANCE)
 
 
 def parse_staff_group(staff: str, ministry_sector: str) -> StaffGroup:
@@ -53,7 +57,8 @@ def parse_staff_group(staff: str, ministry_sector: str) -> StaffGroup:
         return company_group
     if groups := _find_groups(text, roles):
         return groups.pop() if len(groups) == 1 else StaffGroup.UNKNOWN
-    if included_staff == folded_staff and _names_whole_workforce(text):
+    is_whole_workforce = included_staff == folded_staff and _names_whole_workforce(text)
+    if is_whole_workforce or company_group in _UNIFORM_GROUPS:
         return company_group
     return StaffGroup.UNKNOWN
 
@@ -61,7 +66,7 @@ def parse_staff_group(staff: str, ministry_sector: str) -> StaffGroup:
 def _names_contractor(text: str) -> bool:
     client = _CLIENT.search(text)
     works_for_client = client is not None and COMPANY_MASK in text[: client.start()]
-    return works_for_client or bool(_CONTRACT.search(text))
+    return works_for_client or bool(_CONTRACT.search(_ADDED_CONTRACT.sub("", text)))
 
 
 def _find_groups(text: str, roles: list[tuple[StaffGroup, re.Pattern[str]]]) -> set[StaffGroup]:
