@@ -25,8 +25,8 @@ class UtcDateTime(TypeDecorator[datetime]):
     impl = DateTime(timezone=True)
     cache_ok = True
 
-    def process_result_value(self, value: Any, _dialect: Dialect) -> datetime | None:
-        return value and value.astimezone(UTC)
+    def process_result_value(self, value: datetime | None, _dialect: Dialect) -> datetime | None:
+        return value.astimezone(UTC) if value else None
 
 
 class MinistryRowType(TypeDecorator[MinistryRow]):

@@ -1,6 +1,7 @@
 """The database tables."""
 
 import datetime as dt
+from typing import Any, ClassVar
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
@@ -38,7 +39,7 @@ class Base(DeclarativeBase):
             "ix": "ix_%(column_0_label)s",
         }
     )
-    type_annotation_map = {  # noqa: RUF012
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
         str: Text,
         dt.datetime: UtcDateTime,
         **{enum: build_enum_type(enum) for enum in (Scope, Sector, Source, StaffGroup, Status)},

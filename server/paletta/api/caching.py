@@ -89,7 +89,9 @@ def _load_revision(source: Source) -> UUID | None:
 
 # The condition makes concurrent requests for one missing entry wait for a single build.
 @cached(
-    LRUCache[Hashable, _Body](MAX_CACHE_BYTES, getsizeof=lambda body: _get_entry_size(body.content)),
+    LRUCache[Hashable, _Body](
+        MAX_CACHE_BYTES, getsizeof=lambda body: _get_entry_size(body.content)
+    ),
     condition=Condition(),
 )
 def _build_body(_revision: UUID | None, load_body: BodyLoader, since: Hashable) -> _Body:

@@ -1,7 +1,7 @@
 """Gives every failed request the same JSON shape."""
 
 import logging
-from typing import Any, NoReturn
+from typing import Any, NoReturn, cast
 
 from flask import Flask, Response, jsonify
 from marshmallow import ValidationError
@@ -26,7 +26,8 @@ class QueryParser(FlaskParser):
     DEFAULT_VALIDATION_STATUS = 400
 
     def handle_error(self, error: ValidationError, *_args: Any, **_kwargs: Any) -> NoReturn:
-        parameter, reasons = next(iter(error.normalized_messages()["query"].items()))
+        reasons_by_parameter = cast(dict[str, list[str]], error.messages_dict["query"])
+        parameter, reasons = next(iter(reasons_by_parameter.items()))
         raise InvalidParameterError(parameter, reasons[0])
 
 

@@ -1,0 +1,1 @@
+"""Stores downloaded lists and tracks their changes."""
