@@ -1,0 +1,58 @@
+import { BackgroundTaskResult, BackgroundTaskStatus } from 'expo-background-task';
+
+import { getNativeModule } from '../../../dev/testing/nativeModules';
+import { registerBackgroundSync } from './backgroundSync';
+
+jest.mock('expo', () => jest.requireActual('../../../dev/testing/nativeModules').createExpoMock());
+
+const backgroundTask = Object.assign(getNativeModule('ExpoBackgroundTask'), {
+  getStatusAsync: async () => BackgroundTaskStatus.Available,
+  registerTaskAsync: jest.fn(),
+});
+const taskManager = Object.assign(getNativeModule('ExpoTaskManager'), {
+  isTaskRegisteredAsync: async () => false,
+  notifyTaskFinishedAsync: jest.fn(),
+});
+
+const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+const sync = jest.fn();
+
+// defineTask warns when it is called after module scope.
+registerBackgroundSync({ sync });
+
+it('registers the task with an interval of 6 hours, in minutes', async () => {
+  registerBackgroundSync({ sync });
+  await flushPromises();
+
+  expect(backgroundTask.registerTaskAsync).toHaveBeenCalledWith('paletta.sync', {
+    minimumInterval: 360,
+  });
+});
+
+it.each([
+  [true, BackgroundTaskResult.Success],
+  [false, BackgroundTaskResult.Failed],
+])('reports a sync that resolves to %s as result %s', async (isSuccess, result) => {
+  sync.mockResolvedValueOnce(isSuccess);
+
+  taskManager.emit(taskManager.EVENT_NAME, {
+    executionInfo: { eventId: 'event-1', taskName: 'paletta.sync' },
+  });
+  await flushPromises();
+
+  expect(taskManager.notifyTaskFinishedAsync).toHaveBeenCalledWith('paletta.sync', {
+    eventId: 'event-1',
+    result,
+  });
+});
+
+it('logs a failed registration instead of rejecting', async () => {
+  const error = new Error('scheduler unavailable');
+  const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  backgroundTask.registerTaskAsync.mockRejectedValueOnce(error);
+
+  registerBackgroundSync({ sync });
+  await flushPromises();
+
+  expect(consoleError).toHaveBeenCalledWith(expect.stringContaining('paletta.sync'), error);
+});
