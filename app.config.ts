@@ -18,6 +18,12 @@ const COLORS = { dark: '#0B0D10', light: '#F4F2ED', accent: '#FFC933', accentOnL
 
 const CALENDAR_USAGE = 'Paletta adds the strikes you choose to your calendar.';
 
+/** Apple's reason code for sharing UserDefaults with the widget through an App Group. */
+const APP_GROUP_DEFAULTS_REASON = {
+  NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+  NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+};
+
 /** Permissions that the template and the libraries declare and the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   // The calendar app's own editor saves the event.
@@ -181,6 +187,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       supportsTablet: false,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
+      privacyManifests: { NSPrivacyAccessedAPITypes: [APP_GROUP_DEFAULTS_REASON] },
     },
     android: {
       package: APPLICATION_ID,

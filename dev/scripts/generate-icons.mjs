@@ -1,10 +1,11 @@
 /** Draws the images in assets/ with Chromium. Run it after changing the artwork below. */
 import { mkdirSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { launchBrowser } from './lib/browser.mjs';
+import { ROOT_DIRECTORY } from './lib/paths.mjs';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../assets/', import.meta.url));
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets');
 
 function createFontFace(weight, name) {
   const url = import.meta.resolve(`@expo-google-fonts/inter/${name}/Inter_${name}.ttf`);
@@ -17,7 +18,7 @@ const STYLE = `
   ${createFontFace(500, '500Medium')} ${createFontFace(700, '700Bold')}
   body { margin: 0; font: 500 12px/16px Inter; color: #9BA3AE }
   svg { display: block }
-  .widget { display: flex; gap: 16px; height: 100vh; padding: 14px; box-sizing: border-box;
+  .widget { display: flex; gap: 16px; height: 100vh; padding: 12px; box-sizing: border-box;
     border-radius: 22px; background: #121418 }
   .column { display: flex; flex-direction: column; justify-content: space-between; flex: 1 }
   .overline { font: 700 11px/16px Inter; letter-spacing: 0.9px; text-transform: uppercase }
@@ -56,11 +57,11 @@ function createIcon(name, { size, flapRatio, flap = COLOR_FLAP, background = 'no
   return { name, width: size, height: size, scale: 1, html };
 }
 
-const TODAY_COLUMN = `
+const createTodayColumn = (nextStrikeLine = '') => `
   <div class="column">
     <div class="overline"><div style="color: #FFC933">Naples</div>Thu 14 Jan</div>
     <div class="flaps">${[...'NO    STRIKE'].map((letter) => `<b>${letter}</b>`).join('')}</div>
-    List of 14/01
+    <div><div style="color: #FF7A66">${nextStrikeLine}</div>List of 14/01</div>
   </div>`;
 
 const NEXT_STRIKE_COLUMN = `
@@ -84,18 +85,21 @@ const IMAGES = [
   createIcon('notification-icon', { size: 96, flapRatio: 0.9, flap: MONOCHROME_FLAP }),
   createIcon('splash', { size: 1024, flapRatio: 0.7 }),
   createIcon('favicon', { size: 96, flapRatio: 1 }),
-  createWidgetPreview('widget-preview-small', 156, TODAY_COLUMN),
-  createWidgetPreview('widget-preview-medium', 330, TODAY_COLUMN + NEXT_STRIKE_COLUMN),
+  createWidgetPreview('widget-preview-small', 156, createTodayColumn('Next: Fri 15 Jan')),
+  createWidgetPreview('widget-preview-medium', 330, createTodayColumn() + NEXT_STRIKE_COLUMN),
 ];
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await launchBrowser();
 try {
   for (const { name, width, height, scale, html } of IMAGES) {
     const page = await browser.newPage({ viewport: { width, height }, deviceScaleFactor: scale });
     await page.setContent(`<style>${STYLE}</style>${html}`);
     await page.evaluate('document.fonts.ready');
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}${name}.png`, omitBackground: true });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+      omitBackground: true,
+    });
   }
 } finally {
   await browser.close();

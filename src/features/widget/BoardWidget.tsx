@@ -1,0 +1,156 @@
+/**
+ * The Android widget. react-native-android-widget calls these components as plain functions, so
+ * they use no hooks or fragments and never return null. Sizes are in dp.
+ */
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { FlexWidget, IconWidget } from 'react-native-android-widget';
+
+import type { WidgetEntry } from '@/core/services/types';
+import type { Sector } from '@/core/strikes/sectors';
+import { boardColors, radius, spacing } from '@/theme/tokens';
+
+import { WidgetFlaps } from './WidgetFlaps';
+import { getWidgetColor, WidgetText } from './WidgetText';
+
+const BOARD_URL = 'paletta:///';
+const MIN_MEDIUM_WIDTH = 250;
+/** Below this height, the flaps take the space of the area's name. */
+const MIN_AREA_LABEL_HEIGHT = 110;
+/** Includes the font padding that Android adds to a line of 12 dp Inter. */
+const LINE_HEIGHT = 17;
+
+const SECTOR_ICONS: Record<Sector, keyof typeof glyphs> = {
+  train: 'train',
+  bus_metro: 'bus',
+  flight: 'airplane',
+  ferry: 'ferry',
+  taxi_ncc: 'taxi',
+  general: 'bullhorn',
+  freight: 'truck',
+  other: 'bullhorn',
+};
+
+const STATUS_LABELS = { strike: 'Strike', noStrike: 'No strike', unavailable: 'Data unavailable' };
+
+function formatAccessibilityLabel(entry: WidgetEntry): string {
+  if (entry.status === 'locked') return `Paletta. ${entry.footer}`;
+  const { areaLabel, dayLabel, status, nextStrike, nextStrikePlaceholder, footer } = entry;
+  const nextStrikeText = nextStrike
+    ? `${nextStrike.dayLabel}, ${nextStrike.title}, ${nextStrike.hours}`
+    : nextStrikePlaceholder;
+  return [areaLabel, dayLabel, STATUS_LABELS[status], `Next strike: ${nextStrikeText}`, footer]
+    .filter(Boolean)
+    .join('. ');
+}
+
+interface ContentProps {
+  entry: WidgetEntry;
+  width: number;
+  height: number;
+}
+
+function TodayColumn(props: ContentProps & { hasNextStrikeLine: boolean }) {
+  const { entry, width, height, hasNextStrikeLine } = props;
+  const hasAreaLabel = height >= MIN_AREA_LABEL_HEIGHT || !hasNextStrikeLine;
+  const lineCount = 2 + Number(hasAreaLabel) + Number(hasNextStrikeLine);
+  const flapsHeight = height - lineCount * LINE_HEIGHT - spacing.sm;
+
+  return (
+    <FlexWidget style={{ width, height, justifyContent: 'space-between' }}>
+      <FlexWidget>
+        {hasAreaLabel && <WidgetText variant="overline" color="accent" text={entry.areaLabel} />}
+        <WidgetText variant="overline" text={entry.dayLabel} />
+      </FlexWidget>
+      <WidgetFlaps status={entry.status} width={width} maxHeight={flapsHeight} />
+      <FlexWidget>
+        {hasNextStrikeLine && (
+          <WidgetText
+            color={entry.nextStrike ? 'danger' : 'textMuted'}
+            text={`Next: ${entry.nextStrike?.dayLabel ?? entry.nextStrikePlaceholder}`}
+          />
+        )}
+        <WidgetText text={entry.footer} />
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function NextStrikeDetails({ strike }: { strike: NonNullable<WidgetEntry['nextStrike']> }) {
+  return (
+    <FlexWidget style={{ flexGap: spacing.xs }}>
+      <WidgetText variant="figure" color="danger" text={strike.dayLabel} />
+      <FlexWidget style={{ flexDirection: 'row', flexGap: spacing.xs }}>
+        <IconWidget
+          font="MaterialDesignIcons"
+          icon={String.fromCodePoint(glyphs[SECTOR_ICONS[strike.sector]])}
+          size={17}
+          style={{ color: getWidgetColor('text') }}
+        />
+        <WidgetText variant="label" color="text" text={strike.title} maxLines={2} />
+      </FlexWidget>
+      <WidgetText text={strike.hours} maxLines={2} />
+    </FlexWidget>
+  );
+}
+
+function MediumContent({ entry, width, height }: ContentProps) {
+  const columnWidth = (width - spacing.lg) / 2;
+  return (
+    <FlexWidget style={{ flexDirection: 'row', flexGap: spacing.lg }}>
+      <TodayColumn entry={entry} width={columnWidth} height={height} hasNextStrikeLine={false} />
+      <FlexWidget style={{ width: columnWidth, flexGap: spacing.xs }}>
+        <WidgetText variant="overline" text="Next strike" />
+        {entry.nextStrike ? (
+          <NextStrikeDetails strike={entry.nextStrike} />
+        ) : (
+          <WidgetText
+            variant="label"
+            color="text"
+            text={entry.nextStrikePlaceholder}
+            maxLines={2}
+          />
+        )}
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function LockedContent({ entry, width, height }: ContentProps) {
+  return (
+    <FlexWidget style={{ width, height, justifyContent: 'center', flexGap: spacing.sm }}>
+      <WidgetFlaps status="locked" width={width} maxHeight={height / 3} />
+      <WidgetText color="text" text={entry.footer} maxLines={4} />
+    </FlexWidget>
+  );
+}
+
+function Content(props: ContentProps & { isMedium: boolean }) {
+  if (props.entry.status === 'locked') return <LockedContent {...props} />;
+  if (props.isMedium) return <MediumContent {...props} />;
+  return <TodayColumn {...props} hasNextStrikeLine />;
+}
+
+/** Both widgets are resizable, so `width` selects the layout. */
+export function BoardWidget({ entry, width, height }: ContentProps) {
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: BOARD_URL }}
+      accessibilityLabel={formatAccessibilityLabel(entry)}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        padding: spacing.md,
+        borderRadius: radius.board,
+        backgroundColor: boardColors.panel,
+      }}
+    >
+      <Content
+        entry={entry}
+        width={width - 2 * spacing.md}
+        height={height - 2 * spacing.md}
+        isMedium={width >= MIN_MEDIUM_WIDTH}
+      />
+    </FlexWidget>
+  );
+}
