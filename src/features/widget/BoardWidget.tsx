@@ -16,6 +16,8 @@ const BOARD_URL = 'paletta:///';
 const MIN_MEDIUM_WIDTH = 250;
 /** Below this height, the flaps take the space of the area's name. */
 const MIN_AREA_LABEL_HEIGHT = 110;
+/** The next strike's height with two lines each for its title and hours. */
+const MIN_WRAPPING_HEIGHT = 128;
 /** Includes the font padding that Android adds to a line of 12 dp Inter. */
 const LINE_HEIGHT = 17;
 
@@ -75,42 +77,42 @@ function TodayColumn(props: ContentProps & { hasNextStrikeLine: boolean }) {
   );
 }
 
-function NextStrikeDetails({ strike }: { strike: NonNullable<WidgetEntry['nextStrike']> }) {
+function NextStrikeColumn({ entry, width, height }: ContentProps) {
+  const { nextStrike, nextStrikePlaceholder } = entry;
+  const isCompact = height < MIN_WRAPPING_HEIGHT;
+  const flexGap = isCompact ? 0 : 2;
+  const maxLines = isCompact ? 1 : 2;
+
   return (
-    <FlexWidget style={{ flexGap: spacing.xs }}>
-      <WidgetText variant="figure" color="danger" text={strike.dayLabel} />
-      <FlexWidget style={{ flexDirection: 'row', flexGap: spacing.xs }}>
-        <IconWidget
-          font="MaterialDesignIcons"
-          icon={String.fromCodePoint(glyphs[SECTOR_ICONS[strike.sector]])}
-          size={17}
-          style={{ color: getWidgetColor('text') }}
-        />
-        <WidgetText variant="label" color="text" text={strike.title} maxLines={2} />
-      </FlexWidget>
-      <WidgetText text={strike.hours} maxLines={2} />
+    <FlexWidget style={{ width, flexGap }}>
+      <WidgetText variant="overline" text="Next strike" />
+      {nextStrike ? (
+        <FlexWidget style={{ flexGap }}>
+          <WidgetText variant="figure" color="danger" text={nextStrike.dayLabel} />
+          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: spacing.xs }}>
+            <IconWidget
+              font="MaterialDesignIcons"
+              icon={String.fromCodePoint(glyphs[SECTOR_ICONS[nextStrike.sector]])}
+              size={17}
+              style={{ color: getWidgetColor('text') }}
+            />
+            <WidgetText variant="label" color="text" text={nextStrike.title} maxLines={maxLines} />
+          </FlexWidget>
+          <WidgetText text={nextStrike.hours} maxLines={maxLines} />
+        </FlexWidget>
+      ) : (
+        <WidgetText variant="label" color="text" text={nextStrikePlaceholder} />
+      )}
     </FlexWidget>
   );
 }
 
 function MediumContent({ entry, width, height }: ContentProps) {
-  const columnWidth = (width - spacing.lg) / 2;
+  const columnProps = { entry, width: (width - spacing.lg) / 2, height };
   return (
     <FlexWidget style={{ flexDirection: 'row', flexGap: spacing.lg }}>
-      <TodayColumn entry={entry} width={columnWidth} height={height} hasNextStrikeLine={false} />
-      <FlexWidget style={{ width: columnWidth, flexGap: spacing.xs }}>
-        <WidgetText variant="overline" text="Next strike" />
-        {entry.nextStrike ? (
-          <NextStrikeDetails strike={entry.nextStrike} />
-        ) : (
-          <WidgetText
-            variant="label"
-            color="text"
-            text={entry.nextStrikePlaceholder}
-            maxLines={2}
-          />
-        )}
-      </FlexWidget>
+      <TodayColumn {...columnProps} hasNextStrikeLine={false} />
+      <NextStrikeColumn {...columnProps} />
     </FlexWidget>
   );
 }
