@@ -2,13 +2,14 @@ import type { Billing, BillingResult } from '@/core/services/types';
 
 export type BillingOutcome = BillingResult['outcome'];
 
+export const FAKE_PRODUCT = { price: '€3.99' };
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
 export class FakeBilling implements Billing {
   purchaseOutcome: BillingOutcome = 'success';
   restoreOutcome: BillingOutcome = 'nothingToRestore';
   /** Null stands for an unavailable store. */
-  product: { price: string } | null = { price: '€3.99' };
+  product: { price: string } | null = FAKE_PRODUCT;
   /** Set it to complete a pending purchase. */
   entitlementToken: string | null = null;
 

@@ -1,0 +1,45 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApiClient } from '@/core/api/client';
+import { createRuntime } from '@/core/runtime';
+import { Root } from '@/features/shell/Root';
+
+import { createBrowserPlatform } from './preview/browserPlatform';
+import { Controls } from './preview/Controls';
+import { DevFrame } from './preview/DevFrame';
+import { parsePresets } from './preview/presets';
+import { FakeAdSlot } from './services/FakeAdSlot';
+
+const isBrowser = Platform.OS === 'web';
+const presets = parsePresets(isBrowser ? window.location.search : '');
+const platform = isBrowser ? createBrowserPlatform(presets) : loadPhonePlatform();
+const controls = new Controls(presets, platform.timeZone);
+
+/** The native modules throw when a browser evaluates them, so they are loaded on demand. */
+function loadPhonePlatform() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const module: typeof import('./preview/phonePlatform') = require('./preview/phonePlatform');
+  return module.createPhonePlatform();
+}
+
+const runtime = createRuntime({
+  ...platform.services,
+  api: createApiClient({ baseURL: controls.serverUrl, adapter: controls.sendRequest }),
+  clock: controls.clock,
+  billing: controls.billing,
+  AdSlot: FakeAdSlot,
+});
+platform.registerHandlers(runtime);
+
+function DevApp() {
+  const app = <Root runtime={runtime} />;
+  if (presets.panel === 'hidden') return app;
+  return (
+    <DevFrame controls={controls} runtime={runtime}>
+      {app}
+    </DevFrame>
+  );
+}
+
+registerRootComponent(DevApp);
