@@ -9,11 +9,9 @@ from dataclasses import dataclass, field, replace
 
 from paletta.parsing.sector_names import SectorName
 from paletta.parsing.segments import Segment, split_segments
-from paletta.parsing.text_dates import DateSpan
+from paletta.parsing.text_dates import LISTED_SPAN, DateSpan
 from paletta.parsing.time_ranges import TimeRange
 from paletta.parsing.tokens import HOURS_KINDS, TIMING_KINDS, Kind, Token, tokenize_hours
-
-LISTED_SPAN = DateSpan()
 
 
 @dataclass(slots=True)

@@ -9,6 +9,7 @@ import re
 from paletta.domain import Sector
 from paletta.parsing.sector_names import (
     ALL_TRANSPORT,
+    PASSENGER_SECTORS,
     SECTOR_NAME,
     Extent,
     collect_sectors,
@@ -20,9 +21,15 @@ _EXCEPTION = r"ECCEZIONE|ECCETTO|TRANNE"
 EXCLUSION_MARKER = re.compile(rf"(?<!NON )\b(?:ESCL?US(?:[OAIE]|ION[EI])|ESCL|{_EXCEPTION})\b")
 _EXCEPTION_MARKER = re.compile(rf"\b(?:{_EXCEPTION}|SALVO|MA NON)\b")
 _PHRASE_BOUNDARY = re.compile(
-    r"[;-]|(?=\b(?:ADESION[EI]|ORDINANZA|GARANTIT[AEIO])\b)|\.(?= ?ESCL)|(?=\bPER (?:IL )?TPL SOC)"
+    rf"[;-](?! ?(?:AD |CON )?(?:{_EXCEPTION}))|\.(?= ?ESCL)"
+    r"|(?=\b(?:ADESION[EI]|ORDINANZA|GARANTIT[AEIO]|PER (?:IL )?TPL SOCC?)\b)"
 )
-_ITEM_SEPARATOR = re.compile(r",|\bED?\b|/")
+# The exclusion holds for one union or place only, or is withdrawn.
+_CONDITION = re.compile(
+    r"^ ?(?:ADESION[EI]|PER|IN|NEL+A?)\b|\b(?:LIMITATAMENTE|SOLO|REVOC[A-Z]+)\b"
+)
+_HOURS = re.compile(r"\d[.,:]\d\d|\d ?OR[AE]\b|\bDALLE ?\d|INTER[AO] (?:GIORN|TURN|PREST)")
+_ITEM_SEPARATOR = re.compile(r"(,|\bED?\b|/)")
 # FERROVIARIA MERCI E VIAGGIATORI is one item.
 _BOTH_TRAFFIC_TYPES = re.compile(
     r"MERCI E (?:VIAGGIATORI|PASSEGGERI)|(?<!TRASPORTO )(?:VIAGGIATORI|PASSEGGERI) E MERCI"
@@ -30,7 +37,7 @@ _BOTH_TRAFFIC_TYPES = re.compile(
 # TRASPORTO PASSEGGERI (AEREO, FERROVIARIO, ...) lists examples of the group.
 _EXAMPLES_START = re.compile(r"(PASSEGGERI|TRASPORT[OI]) ?\((?= ?(?:AER|FER|MAR|TPL)[A-Z]* ?,)")
 _COMPANY_MARKER = re.compile(r"\bSOC(?:C|IETA)?\b")
-_SECTOR_MARKER = re.compile(r"\b(?:SETT(?:OR[EI])?|COMPART[OI])\b")
+_SECTOR_MARKER = re.compile(r"\b(?:SETT|SETTOR[EI]|COMPART[OI]|TRASPORTO (?!PUBBL))\b")
 _PLACE_MARKER = re.compile(r"\b(?:REG|REGION[EI]|PROV|PROVINC[A-Z]+|CITTA|BACIN[OI])\b")
 _WORD = re.compile(r"[A-Z0-9]+")
 _FILLER_WORD = re.compile(
@@ -53,14 +60,26 @@ def remove_exclusions(text: str) -> str:
 
 def _read_phrase(phrase: str) -> set[Sector]:
     marker = EXCLUSION_MARKER.search(phrase)
-    # An exception inside ADESIONE limits the union that joins, not the strike.
-    if marker is None or phrase.lstrip().startswith("ADESION"):
+    if marker is None or _CONDITION.search(phrase):
         return set()
     before, after = phrase[: marker.start()], phrase[marker.end() :]
     if not _WORD.search(after):  # SETTORE AEREO ESCLUSO
         return _read_item(before)
+    if before.count("(") > before.count(")"):
+        after = after.partition(")")[0]
+    if _HOURS.search(after):
+        # In ESCLUSO AEREO, FERROVIARIO E TPL 4 ORE, only the first item is an exclusion.
+        # In TRANNE AEREO, 4 ORE, flights have other hours.
+        after = "" if _EXCEPTION_MARKER.match(marker[0]) else _ITEM_SEPARATOR.split(after)[0]
+    sectors = _read_lists(after)
+    # MARITTIMO 24 ORE ESCLUSO TRASPORTO PASSEGGERI is about ferries.
+    subjects = collect_sectors(drop_qualified_groups(find_sector_names(before)))
+    return sectors & subjects if subjects and sectors.issuperset(PASSENGER_SECTORS) else sectors
+
+
+def _read_lists(text: str) -> set[Sector]:
     # ESCLUSO SETTORE TRASPORTI AD ECCEZIONE DEL FERROVIARIO keeps trains on strike.
-    excluded, *exceptions = _EXCEPTION_MARKER.split(after)
+    excluded, *exceptions = _EXCEPTION_MARKER.split(text)
     kept_sectors = collect_sectors(find_sector_names(" ".join(exceptions)))
     if exceptions and not kept_sectors:
         return set()
@@ -69,19 +88,25 @@ def _read_phrase(phrase: str) -> set[Sector]:
 
 
 def _read_list(text: str) -> set[Sector]:
-    items = _ITEM_SEPARATOR.split(_EXAMPLES_START.sub(r"\1,", _BOTH_TRAFFIC_TYPES.sub("", text)))
-    if re.search(r"\d[.,:]\d\d|\d ?OR[AE]\b|\bDALLE ?\d", text):
-        items = items[:1]  # ESCLUSO AEREO, FERROVIARIO E TPL DALLE 9.00: the rest is a clause
+    parts = _ITEM_SEPARATOR.split(_EXAMPLES_START.sub(r"\1,", _BOTH_TRAFFIC_TYPES.sub("", text)))
+    items, separators = parts[::2], [",", *parts[1::2]]
+    has_plural_heading = "SETTORI" in items[0]
     sectors: set[Sector] = set()
-    is_company_list = False
-    for item in items:
-        if "SETTORI" in items[0] and SECTOR_NAME.search(item) and _PLACE_MARKER.search(item):
+    is_company_list = follows_partial_item = False
+    for separator, item in zip(separators, items, strict=True):
+        has_sector_name = bool(SECTOR_NAME.search(item))
+        if has_plural_heading and has_sector_name and _PLACE_MARKER.search(item):
             return set()  # SETTORI FERROVIARIO E TPL DELLA REGIONE SICILIA
         is_company_list = bool(_COMPANY_MARKER.search(item)) or (
             is_company_list and not _SECTOR_MARKER.search(item)
         )
-        if not is_company_list:
-            sectors |= _read_item(item)
+        # MARITTIMI in APPALTI FERROVIARI E MARITTIMI continues the previous item.
+        is_continuation = (
+            follows_partial_item and separator != "," and SECTOR_NAME.fullmatch(item.strip(" ."))
+        )
+        item_sectors = set() if is_company_list or is_continuation else _read_item(item)
+        sectors |= item_sectors
+        follows_partial_item = has_sector_name and not item_sectors
     return sectors
 
 

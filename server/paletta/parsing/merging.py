@@ -28,7 +28,7 @@ def merge_periods(sector: Sector, periods: Iterable[Period]) -> list[Window]:
         if not all_days.issuperset(list_covered_days(interval))
     ]
     if len(windows) > MAX_INTERVAL_COUNT:
-        days = {day for period in (*whole_days, *intervals) for day in list_covered_days(period)}
+        days = {day for period in unique_periods for day in list_covered_days(period)}
         return [_build_day_window(sector, min(days), max(days), Precision.UNSPECIFIED, None)]
     return sorted(windows, key=lambda window: (window.start.timestamp(), window.end.timestamp()))
 

@@ -5,8 +5,13 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 
 from paletta.domain import ROME, Precision
-from paletta.parsing.clauses import LISTED_SPAN, Statement
-from paletta.parsing.text_dates import MAX_DISTANCE_FROM_LISTED_DAYS, ListedDays, list_days
+from paletta.parsing.clauses import Statement
+from paletta.parsing.text_dates import (
+    LISTED_SPAN,
+    MAX_DISTANCE_FROM_LISTED_DAYS,
+    ListedDays,
+    list_days,
+)
 from paletta.parsing.time_ranges import TimeRange
 from paletta.parsing.tokens import Kind
 
@@ -98,25 +103,37 @@ def _resolve(
     ]
     if not intervals or any(interval.end <= interval.start for interval in intervals):
         return [unclear]
-    # 24 ORE: DALLE 21.00 DEL 5/6 ALLE 2.00 DEL 6/6 contradicts itself.
-    length_hours = (intervals[0].end - intervals[0].start) / ONE_HOUR
-    is_only_dated_range = time_range.start_date and len(statement.ranges) == 1
-    if is_only_dated_range and 2 * length_hours < (statement.duration_hours or 0):
-        return [*intervals, unclear]
-    return [*intervals]
+    return _check_against_duration(intervals, statement, unclear)
+
+
+def _check_against_duration(
+    intervals: list[Interval], statement: Statement, unclear: WholeDays
+) -> list[Period]:
+    """Widen the occurrences of a statement's only range when its duration contradicts them."""
+    hours = statement.duration_hours
+    if not hours or len(statement.ranges) > 1:
+        return [*intervals]
+    first, last = intervals[0], intervals[-1]
+    if abs(last.end - first.start - hours * ONE_HOUR) < ONE_HOUR:
+        return [Interval(first.start, last.end, hours)]  # 33 ORE: 9-18, listed on two days
+    # 24 ORE: DALLE 21.00 DEL 5/6 ALLE 2.00 DEL 6/6, or 24 ORE: 12-16 LIMITATAMENTE A CATANIA
+    is_doubtful = statement.ranges[0].start_date or statement.is_place_limited
+    is_too_short = 2 * (last.end - first.start) < hours * ONE_HOUR
+    return [*intervals, unclear] if is_doubtful and is_too_short else [*intervals]
 
 
 def _get_end_offset(time_range: TimeRange, statement: Statement) -> timedelta | None:
     """Return the range's end as an offset from the midnight of its start, or None if unknown."""
     start, end, hours = time_range.start, time_range.end, statement.duration_hours
+    is_only_range = len(statement.ranges) == 1
     if time_range.is_until_service_end:
         # In 24 ORE: 8.30-17.00 E DALLE 20.00 A FINE SERVIZIO, 24 hours is the day's length.
-        is_only_range = hours is not None and len(statement.ranges) == 1
+        is_own_duration = hours and is_only_range
         hours = hours or statement.preceding_duration_hours or 0
-        return max(ONE_DAY, start + hours * ONE_HOUR) if hours < 24 or is_only_range else ONE_DAY
+        return max(ONE_DAY, start + hours * ONE_HOUR) if hours < 24 or is_own_duration else ONE_DAY
     if end is None:  # DALLE 21.00 DEL 27/11 (24 ORE)
         is_plain = statement.kinds <= {Kind.RANGE, Kind.DURATION, Kind.DATES}
-        return start + hours * ONE_HOUR if hours and is_plain else None
+        return start + hours * ONE_HOUR if hours and is_plain and is_only_range else None
     if end > start:
         return end
     # 4 ORE: DALLE 17.00 ALLE 12.00 is a typo, not a night.

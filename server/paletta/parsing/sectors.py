@@ -62,6 +62,8 @@ def _parse_multi_sector_coverage(staff: str, hours: str, note: str) -> Coverage:
         sectors = staff_sectors | _find_specific_sectors(hours)
         return Coverage(Sector.TRAIN, frozenset(sectors | _find_rail_strike_sectors(hours, note)))
     sectors = staff_sectors | _find_specific_sectors(hours)
+    if note.startswith("SETTOR"):  # SETTORI INDUSTRIA, PORTUALI, MARITTIMI continues the staff text
+        sectors |= _find_specific_sectors(remove_exclusions(note))
     sectors = sectors or collect_sectors(find_sector_names(hours))
     is_general = bool(_GENERAL_STRIKE.search(staff))
     if not sectors and not is_general:

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
-from paletta.parsing.text_dates import DateSpan
+from paletta.parsing.text_dates import LISTED_SPAN, DateSpan
 from paletta.parsing.tokens import HOURS_KINDS, TIMING_KINDS, Kind, Token
 
 _SEPARATORS = (Kind.SEMICOLON, Kind.DASH)
@@ -44,7 +44,11 @@ def _split_tokens(tokens: list[Token]) -> Iterator[tuple[bool, list[Token]]]:
         next_kinds = (each.kind for each in tokens[index + 1 : index + 3])
         next_kind = next((kind for kind in next_kinds if kind is not Kind.COLON), None)
         is_separator = token.kind in _SEPARATORS or _ends_trailing_sector(group, token, next_kind)
-        if is_separator or (group and _is_leading_date(kinds, token, next_kind)):
+        is_shared = _is_date_between_clauses(group, kinds, token, next_kind)
+        if is_shared:
+            token = replace(token, date_spans=(*token.date_spans, LISTED_SPAN))
+            group.append(token)
+        if is_separator or is_shared or _is_leading_date(kinds, token, next_kind):
             yield follows_dash, group
             follows_dash, group, kinds = token.kind is Kind.DASH, [], set()
         if not is_separator:
@@ -58,6 +62,17 @@ def _ends_trailing_sector(group: list[Token], token: Token, next_kind: Kind | No
     if not group or token.kind is not Kind.COMMA or next_kind not in HOURS_KINDS:
         return False
     return group[0].kind in HOURS_KINDS and group[-1].kind is Kind.SECTOR
+
+
+def _is_date_between_clauses(
+    group: list[Token], previous_kinds: set[Kind], token: Token, next_kind: Kind | None
+) -> bool:
+    """True for 2/2 in TPL 4 ORE 2/2 AEREO 10-14, which can belong to either sector."""
+    if token.kind is not Kind.DATES or next_kind is not Kind.SECTOR or Kind.DATES in previous_kinds:
+        return False
+    is_one_suffix_date = token.is_suffix and len(token.date_spans) == 1
+    has_clause = Kind.SECTOR in previous_kinds and group[-1].kind is not Kind.COMMA
+    return has_clause and not is_one_suffix_date
 
 
 def _is_leading_date(previous_kinds: set[Kind], token: Token, next_kind: Kind | None) -> bool:

@@ -16,9 +16,10 @@ _NUMERIC_MONTH = r" ?/ ?\d{1,2}(?!\d)(?: ?/ ?(?:\d{4}|\d\d(?! ?[/.:] ?\d))(?!\d)
 MONTH = rf"(?:{_NUMERIC_MONTH}| ?(?:{'|'.join(_MONTH_NAMES)})(?: 20\d\d)?)"
 _WEEKDAY = r"(?:GIORN[OI]|(?:LUNE|MARTE|MERCOLE|GIOVE|VENER)DI'?|SABATO|DOMENICA)"
 OF_DAY = rf"(?:(?:DEL{{1,3}} ?'?|DEI|DI) ?(?:{_WEEKDAY} ?)?)"
+DAY_BEFORE = r"DEL GIORNO (?:PRECEDENTE|PRIMA)"
 _FROM_DAY = rf"DALL? ?'? ?(?:{_WEEKDAY} )?"
 _TO_DAY = rf"(?:FINO )?ALL? ?'? ?(?:{_WEEKDAY} )?"
-_LIST_SEPARATOR = r" ?(?:,|ED?(?: IL| DEL)?) ?"
+LIST_SEPARATOR = rf" ?(?:,|ED?) ?(?:IL |L ?' ?|{OF_DAY})?"
 
 # The bound on the list's length keeps a failed match from rescanning a long text.
 DATES = re.compile(
@@ -26,7 +27,7 @@ DATES = re.compile(
     rf"|{_FROM_DAY}{DAY}{MONTH} {_TO_DAY}{DAY})"
     rf"|(?P<open_end>{_FROM_DAY}{DAY}{MONTH})"
     rf"|(?P<open_start>{_TO_DAY}{DAY}{MONTH})"
-    rf"|(?P<suffix>{OF_DAY})?(?:{DAY}{MONTH}?{_LIST_SEPARATOR}){{0,30}}{DAY}{MONTH}"
+    rf"|(?P<suffix>{OF_DAY})?(?:{DAY}{MONTH}?{LIST_SEPARATOR}){{0,30}}{DAY}{MONTH}"
     rf"|(?P<day_span>{OF_DAY}{DAY} ?- ?{DAY}{MONTH})",
     re.ASCII,
 )
@@ -48,7 +49,13 @@ class DateSpan:
     last: TextDate | None = None
 
 
+LISTED_SPAN = DateSpan()
+_DAY_BEFORE = TextDate(day=-1)
+
+
 def parse_text_date(text: str) -> TextDate:
+    if re.fullmatch(DAY_BEFORE, text):
+        return _DAY_BEFORE
     day, *numbers = map(int, re.findall("[0-9]+", text))
     months = [index for index, name in enumerate(_MONTH_NAMES, start=1) if name in text]
     month, year, *_ = *months, *numbers, None, None
@@ -88,6 +95,8 @@ class ListedDays:
 
     def resolve_date(self, text_date: TextDate) -> date | None:
         """Return the matching day within a week of the listed days, or None for a typo."""
+        if text_date == _DAY_BEFORE:
+            return self.first - timedelta(days=1)
         for day in self._candidates.get(text_date.day, ()):
             has_year = text_date.year in (None, day.year, day.year % 100)
             if has_year and text_date.month in (None, day.month):

@@ -4,7 +4,15 @@ import re
 from dataclasses import dataclass
 from datetime import timedelta
 
-from paletta.parsing.text_dates import DAY, MONTH, OF_DAY, TextDate, parse_text_date
+from paletta.parsing.text_dates import (
+    DAY,
+    DAY_BEFORE,
+    LIST_SEPARATOR,
+    MONTH,
+    OF_DAY,
+    TextDate,
+    parse_text_date,
+)
 
 # After a comma and a space, two digits that can be an hour start the next range: 9-13, 15-19.
 _MINUTES = r"(?:(?: ?[.:]{1,2} ?|[,;])\d\d| ?, ?(?:0[01]|2[5-9]|[3-5]\d)|[.,:]0)(?!\d)"
@@ -15,18 +23,19 @@ _FROM = rf"(?:DA(?:L+[EA])?|DELLE|[TF]RA LE) ?{_HOURS_WORD}"
 _TO = rf"(?:(?:FINO )?A(?:L+[EA])?|E LE|-|/(?= ?\d\d?[.,:]\d\d)) ?{_HOURS_WORD}"
 _SERVICE = r"(?:DE?[LI] )?(?:SERV[A-Z]*|TURN[OI]|ESERCIZIO|CORSE|GIORNATA|PRESTAZIONE)"
 _SERVICE_START = rf"(?:DA|DALL ?'|DALL) ?INIZIO {_SERVICE}"
-_SERVICE_END = rf"(?:(?:FINO )?(?:A|AL|ALLA)|-) ?(?:FINE|TERMINE) {_SERVICE}"
-_DATE = rf"(?>{OF_DAY}{DAY}(?:{MONTH}|\.\d\d?(?:\.\d{{2,4}})?(?!\d))?)"
+_SERVICE_END = rf"(?:(?:FINO )?(?:A|AL|ALLA)|-) ?(?:(?:FINE|TERMINE) {_SERVICE}|F\. ?S\.)"
+_DATE = rf"(?>{DAY_BEFORE}|{OF_DAY}{DAY}(?:{MONTH}|\.\d\d?(?:\.\d{{2,4}})?(?!\d))?)"
 _BARE_DATE = rf"(?>{DAY}{MONTH})"
 # DALLE 8.00 ALLE 22.00 DEL 5 E 6/6 is a daily range, whose dates are a token of their own.
-_NO_FURTHER_DATE = rf"(?! ?(?:,|ED?|AL)(?: DEL| IL)? ?{DAY}(?:{MONTH}| ?(?:,|E) ?\d))"
+_NO_FURTHER_DATE = rf"(?!(?:{LIST_SEPARATOR}| AL ?){DAY}(?:{MONTH}| ?(?:,|E) ?\d))"
 
 TIME_RANGE = re.compile(
     rf"(?:(?P<from>{_FROM})?(?P<start>{_TIME})|{_SERVICE_START})"
-    rf"(?: ?(?P<start_date>{_DATE}|{_BARE_DATE}))?"
+    rf"(?: ?(?P<start_date>{_DATE}|{_BARE_DATE}))?+"
     rf"(?: ?(?:{_TO}(?P<end>{_TIME})|(?P<service_end>{_SERVICE_END}))"
     rf"(?: ?(?P<end_date>(?(start_date)(?:{_DATE}|{_BARE_DATE})|{_DATE}{_NO_FURTHER_DATE})))?"
-    r"|(?(from)|(?!)))",  # a start without an end needs DALLE
+    # A start without an end needs DALLE, and no unreadable end after it (A CHIUSURA).
+    r"|(?(from)(?! ?(?:A|AL+[AE]?|[FS]INO)\b)|(?!)))",
     re.ASCII,
 )
 DURATION = re.compile(

@@ -110,6 +110,9 @@ _PATTERNS = (
     (Kind.OPEN_PARENTHESIS, re.compile(r"\(")),
     (Kind.CLOSE_PARENTHESIS, re.compile(r"\)")),
 )
+# The source cuts a field at 255 characters, which can turn ALLE 21.00 into ALLE 2.
+_TRUNCATED_LENGTH = 250
+_INCOMPLETE_END_TIME = re.compile(r"(?:\bALLE|\bA|-) ?\d\d?(?:[.,:]\d?)?$")
 _TOKEN_START = re.compile(r"[-A-Z0-9;:,/()]")
 
 
@@ -126,6 +129,8 @@ def tokenize_hours(text: str) -> list[Token]:
         if kind is not Kind.FILLER:
             tokens.append(_build_token(kind, match))
         index = match.end()
+    if len(text) >= _TRUNCATED_LENGTH and _INCOMPLETE_END_TIME.search(text):
+        tokens.append(Token(Kind.UNREADABLE))
     return tokens
 
 
