@@ -4,11 +4,13 @@ import { Platform } from 'react-native';
 import { createApiClient } from '@/core/api/client';
 import { createRuntime } from '@/core/runtime';
 import { Root } from '@/features/shell/Root';
+import { UpgradeBanner } from '@/features/upgrade/UpgradeBanner';
 
 import { createBrowserPlatform } from './preview/browserPlatform';
 import { Controls } from './preview/Controls';
 import { DevFrame } from './preview/DevFrame';
 import { parsePresets } from './preview/presets';
+import { SafeAreaFrame } from './preview/SafeAreaFrame';
 import { FakeAdSlot } from './services/FakeAdSlot';
 
 const isBrowser = Platform.OS === 'web';
@@ -28,13 +30,13 @@ const runtime = createRuntime({
   api: createApiClient({ baseURL: controls.serverUrl, adapter: controls.sendRequest }),
   clock: controls.clock,
   billing: controls.billing,
-  AdSlot: FakeAdSlot,
+  AdSlot: presets.banner === 'upgrade' ? UpgradeBanner : FakeAdSlot,
 });
 platform.registerHandlers(runtime);
 
 function DevApp() {
   const app = <Root runtime={runtime} />;
-  if (presets.panel === 'hidden') return app;
+  if (presets.panel === 'hidden') return <SafeAreaFrame>{app}</SafeAreaFrame>;
   return (
     <DevFrame controls={controls} runtime={runtime}>
       {app}

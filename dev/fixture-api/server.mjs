@@ -3,6 +3,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createJsonResponse, startHttpServer } from '../scripts/lib/http.mjs';
+import { addDays } from '../sources/days.mjs';
 
 const SLOW_DELAY_MS = 4000;
 /** Longer than the app's request timeout. */
@@ -21,16 +22,17 @@ const RESPONDERS = new Map([
   ['malformed', (response) => ({ ...response, body: response.body.slice(0, -10) })],
 ]);
 
+function selectSince(list, dateField, since) {
+  return { ...list, strikes: list.strikes.filter((strike) => strike[dateField] >= since) };
+}
+
 function getBody(resource, since, { strikeList, schoolList }) {
-  const selectSince = (list, dateField) => ({
-    ...list,
-    strikes: list.strikes.filter((strike) => strike[dateField] >= since),
-  });
+  const { listDate } = strikeList.snapshot;
   switch (resource) {
     case 'strikes':
-      return selectSince(strikeList, 'endDate');
+      return selectSince(strikeList, 'endDate', since ?? (listDate ? addDays(listDate, -1) : ''));
     case 'schools':
-      return selectSince(schoolList, 'date');
+      return selectSince(schoolList, 'date', since ?? '');
     case 'changes':
       return { cursor: strikeList.cursor, new: [], updated: [], cancelled: [], removed: [] };
     default:
@@ -45,7 +47,7 @@ function getBody(resource, since, { strikeList, schoolList }) {
 export function startFixtureApi(getLists, listenOptions) {
   return startHttpServer(({ pathname, searchParams }) => {
     const [, switchName, resource] = pathname.split('/');
-    const body = getBody(resource, searchParams.get('since') ?? '', getLists());
+    const body = getBody(resource, searchParams.get('since'), getLists());
     if (!body || !RESPONDERS.has(switchName)) {
       const message = `Request /{${[...RESPONDERS.keys()]}}/{strikes,schools,changes}.`;
       return createErrorResponse(404, 'Not Found', message);

@@ -22,6 +22,7 @@ const presetsSchema = z.object({
   permission: z.enum(PERMISSIONS).optional(),
   promptAnswer: z.enum(PERMISSIONS).optional(),
   calendar: z.enum(['saved', 'cancelled', 'denied', 'unconfirmed']).optional(),
+  banner: z.literal('upgrade').optional(),
   panel: z.literal('hidden').optional(),
 });
 

@@ -22,7 +22,8 @@ export default [
     cachedAt: '2027-01-08T09:00',
   },
   {
-    name: 'board-advertisement',
+    name: 'board-upgrade-banner',
+    presets: { banner: 'upgrade' },
     storage: buildStorage(undefined, { meta: { firstOpenDay: '2027-01-13' } }),
     isFullLength: true,
   },
