@@ -6,12 +6,15 @@ import type { DateTimeFieldProps } from '@/core/services/types';
 import { NativeDateTimeField } from './NativeDateTimeField';
 
 const mockOpenDialog = jest.fn();
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: (options: object) => mockOpenDialog(options),
-}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
-  open: (options: object) => mockOpenDialog(options),
-}));
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const pickerModule = { open: (options: object) => mockOpenDialog(options) };
+  return {
+    ...registry,
+    getEnforcing: (name: string) =>
+      /^RNC\w+Picker$/.test(name) ? pickerModule : registry.getEnforcing(name),
+  };
+});
 
 const onChange = jest.fn();
 

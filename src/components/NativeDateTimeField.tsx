@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimeFieldProps } from '@/core/services/types';
 import { formatDay, formatTime, parseTime, type IsoDay } from '@/lib/days';
-import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { useColors, useIsDark } from '@/theme/useColors';
 
 import { Text } from './Text';
@@ -86,7 +86,6 @@ export function NativeDateTimeField(props: DateTimeFieldProps) {
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,

@@ -1,5 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationChannel,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { AlertPayload, PermissionStatus, PushGateway } from '@/core/services/types';
@@ -11,20 +26,20 @@ const PERMISSION_REQUESTED_KEY = 'paletta.notificationPermissionRequested';
 const MIN_TRIGGER_DELAY_MS = 2000;
 
 /** Returns null on iOS. An existing channel keeps the importance that the user gave it. */
-async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
+async function ensureChannel(): Promise<NotificationChannel | null> {
   if (Platform.OS !== 'android') return null;
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  return setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Strike alerts',
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     showBadge: true,
   });
 }
 
 async function getPermission(): Promise<PermissionStatus> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { status, canAskAgain } = await getPermissionsAsync();
   if (status === 'granted') {
     const channel = await ensureChannel();
-    return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+    return channel?.importance === AndroidImportance.NONE ? 'denied' : 'granted';
   }
   if (status === 'undetermined') return 'undetermined';
   // Android 13 and later give the same response before the first prompt as after one refusal.
@@ -36,7 +51,7 @@ async function register(): Promise<PermissionStatus> {
   if ((await getPermission()) === 'undetermined') {
     await ensureChannel();
     await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
-    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   }
   return getPermission();
 }
@@ -45,9 +60,9 @@ function onMessage(listener: (payload: AlertPayload) => void): () => void {
   // The native module stores a tap before it emits the event, and a launch can produce both.
   // Reading and clearing the stored tap reports it exactly once.
   function consumeLastResponse(): void {
-    const response = Notifications.getLastNotificationResponse();
+    const response = getLastNotificationResponse();
     if (!response) return;
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const { identifier, content } = response.notification.request;
     const path = content.data?.path;
     listener({
@@ -58,22 +73,22 @@ function onMessage(listener: (payload: AlertPayload) => void): () => void {
     });
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(consumeLastResponse);
+  const subscription = addNotificationResponseReceivedListener(consumeLastResponse);
   consumeLastResponse();
   return () => subscription.remove();
 }
 
-function createTrigger(localAt: number | null): Notifications.NotificationTriggerInput {
+function createTrigger(localAt: number | null): NotificationTriggerInput {
   const isDue = localAt === null || localAt < Date.now() + MIN_TRIGGER_DELAY_MS;
   if (isDue) return { channelId: CHANNEL_ID };
-  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  const type = SchedulableTriggerInputTypes.DATE;
   return { type, date: localAt, channelId: CHANNEL_ID };
 }
 
 async function schedule(localAt: number | null, payload: AlertPayload): Promise<void> {
   const { id, title, body, path } = payload;
   await ensureChannel();
-  await Notifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { path }, sound: true },
     trigger: createTrigger(localAt),
@@ -81,12 +96,12 @@ async function schedule(localAt: number | null, payload: AlertPayload): Promise<
 }
 
 async function getScheduledIds(): Promise<string[]> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const requests = await getAllScheduledNotificationsAsync();
   return requests.map((request) => request.identifier);
 }
 
 export function createPushGateway(): PushGateway {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -102,6 +117,6 @@ export function createPushGateway(): PushGateway {
     onMessage,
     schedule,
     getScheduledIds,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancel: (id) => cancelScheduledNotificationAsync(id),
   };
 }

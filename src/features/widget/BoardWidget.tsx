@@ -6,7 +6,7 @@ import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/M
 import { FlexWidget, IconWidget } from 'react-native-android-widget';
 
 import type { WidgetEntry } from '@/core/services/types';
-import type { Sector } from '@/core/strikes/sectors';
+import { SECTOR_ICONS } from '@/core/strikes/sectors';
 import { boardColors, radius, spacing } from '@/theme/tokens';
 
 import { WidgetFlaps } from './WidgetFlaps';
@@ -20,17 +20,6 @@ const MIN_AREA_LABEL_HEIGHT = 110;
 const MIN_WRAPPING_HEIGHT = 128;
 /** Includes the font padding that Android adds to a line of 12 dp Inter. */
 const LINE_HEIGHT = 17;
-
-const SECTOR_ICONS: Record<Sector, keyof typeof glyphs> = {
-  train: 'train',
-  bus_metro: 'bus',
-  flight: 'airplane',
-  ferry: 'ferry',
-  taxi_ncc: 'taxi',
-  general: 'bullhorn',
-  freight: 'truck',
-  other: 'bullhorn',
-};
 
 const STATUS_LABELS = { strike: 'Strike', noStrike: 'No strike', unavailable: 'Data unavailable' };
 
