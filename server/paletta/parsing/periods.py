@@ -103,6 +103,8 @@ def _resolve(
     ]
     if not intervals or any(interval.end <= interval.start for interval in intervals):
         return [unclear]
+    if time_range.start_date and not time_range.end_date and statement.date_spans:
+        return [*intervals, unclear]  # DALLE 21 DEL 5/6 ALLE 21 IL 7/6: a date follows the range
     return _check_against_duration(intervals, statement, unclear)
 
 

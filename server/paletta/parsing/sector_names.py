@@ -26,7 +26,7 @@ class SectorName:
 ALL_TRANSPORT = SectorName(Extent.GROUP, TRANSPORT_SECTORS)
 PASSENGER_TRANSPORT = SectorName(Extent.GROUP, PASSENGER_SECTORS)
 
-_RAILWAY = r"(?:FER+OV[A-Z]*|FE?R+O?VI?ARI[AEO]?)"
+_RAILWAY = r"FER+OV[A-Z]*"
 
 # The first pattern that matches at an index wins, so a sub-sector precedes its sector.
 _PARTS = {

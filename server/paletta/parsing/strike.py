@@ -14,6 +14,7 @@ from paletta.parsing.location import parse_location
 from paletta.parsing.periods import ONE_DAY
 from paletta.parsing.sector_names import TRANSPORT_SECTORS
 from paletta.parsing.sectors import Coverage, parse_coverage
+from paletta.parsing.spelling import correct_spelling
 from paletta.parsing.staff_group import parse_staff_group
 from paletta.parsing.text import normalize_text
 from paletta.parsing.text_dates import ListedDays
@@ -65,7 +66,8 @@ def parse_strike(row: MinistryRow) -> ParsedStrike:
 def _get_hours(row: MinistryRow) -> str:
     """Return the normalized hours text, which some rows have in the unions field."""
     hours, unions = normalize_text(row.hours), normalize_text(row.unions)
-    return unions if has_readable_hours(unions) and not has_readable_hours(hours) else hours
+    is_swapped = has_readable_hours(unions) and not has_readable_hours(hours)
+    return correct_spelling(unions if is_swapped else hours)
 
 
 def _parse_status(status: str) -> Status:

@@ -23,7 +23,7 @@ _FROM = rf"(?:DA(?:L+[EA])?|DELLE|[TF]RA LE) ?{_HOURS_WORD}"
 _TO = rf"(?:(?:FINO )?A(?:L+[EA])?|E LE|-|/(?= ?\d\d?[.,:]\d\d)) ?{_HOURS_WORD}"
 _SERVICE = r"(?:DE?[LI] )?(?:SERV[A-Z]*|TURN[OI]|ESERCIZIO|CORSE|GIORNATA|PRESTAZIONE)"
 _SERVICE_START = rf"(?:DA|DALL ?'|DALL) ?INIZIO {_SERVICE}"
-_SERVICE_END = rf"(?:(?:FINO )?(?:A|AL|ALLA)|-) ?(?:(?:FINE|TERMINE) {_SERVICE}|F\. ?S\.)"
+_SERVICE_END = rf"(?:(?:FINO )?(?:A|AL|ALLA)|-) ?(?:(?:FINE|TERMINE) ?{_SERVICE}|F\. ?S\.)"
 _DATE = rf"(?>{DAY_BEFORE}|{OF_DAY}{DAY}(?:{MONTH}|\.\d\d?(?:\.\d{{2,4}})?(?!\d))?)"
 _BARE_DATE = rf"(?>{DAY}{MONTH})"
 # DALLE 8.00 ALLE 22.00 DEL 5 E 6/6 is a daily range, whose dates are a token of their own.
