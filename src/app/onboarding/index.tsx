@@ -1,0 +1,1 @@
+export { RegionStep as default } from '@/features/onboarding/OnboardingSteps';

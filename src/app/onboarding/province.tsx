@@ -1,0 +1,1 @@
+export { ProvinceStep as default } from '@/features/onboarding/OnboardingSteps';

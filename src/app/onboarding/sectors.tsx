@@ -1,0 +1,1 @@
+export { SectorsStep as default } from '@/features/onboarding/OnboardingSteps';
