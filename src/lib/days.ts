@@ -21,10 +21,26 @@ export function countDaysBetween(from: IsoDay, to: IsoDay): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+export function clampDay(day: IsoDay, earliestDay: IsoDay, latestDay: IsoDay): IsoDay {
+  if (day < earliestDay) return earliestDay;
+  return day > latestDay ? latestDay : day;
+}
+
 /** Lists the days from `firstDay` to `lastDay`, both included. */
 export function listDays(firstDay: IsoDay, lastDay: IsoDay): IsoDay[] {
   const length = countDaysBetween(firstDay, lastDay) + 1;
   return Array.from({ length }, (_, index) => addDays(firstDay, index));
+}
+
+/** Joins consecutive days of the sorted `days` into [firstDay, lastDay] ranges. */
+export function listDayRanges(days: readonly IsoDay[]): [IsoDay, IsoDay][] {
+  const ranges: [IsoDay, IsoDay][] = [];
+  for (const day of days) {
+    const last = ranges.at(-1);
+    if (last && addDays(last[1], 1) === day) last[1] = day;
+    else ranges.push([day, day]);
+  }
+  return ranges;
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

@@ -72,7 +72,11 @@ function formatWhen(windows: readonly StrikeWindow[], day: IsoDay, currentMinute
 }
 
 /** "city transport is at risk from 11:00 to 15:00, and flights all day" */
-function formatRisks(windows: readonly StrikeWindow[], day: IsoDay, currentMinute: number): string {
+export function formatRisks(
+  windows: readonly StrikeWindow[],
+  day: IsoDay,
+  currentMinute: number,
+): string {
   const windowsBySubject = [...groupBy(sortBySector(windows), getSubject).values()];
   const [first, second, ...others] = groupBy(windowsBySubject, (subjectWindows) =>
     formatWhen(subjectWindows, day, currentMinute),

@@ -12,6 +12,11 @@ export const TRANSPORT_SOURCE: SourceCredit = {
   url: 'https://scioperi.mit.gov.it/scioperi',
 };
 
+export const TRANSPORT_LICENCE: SourceCredit = {
+  name: 'CC BY 3.0 IT',
+  url: 'https://creativecommons.org/licenses/by/3.0/it/',
+};
+
 export const SCHOOLS_SOURCE: SourceCredit = {
   name: 'Public-sector strike dashboard',
   url: 'https://crusc-gepas.perlapa.gov.it/home',

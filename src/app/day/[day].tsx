@@ -1,0 +1,1 @@
+export { TripDayScreen as default } from '@/features/trip/TripDayScreen';

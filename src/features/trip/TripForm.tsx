@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RowCard } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { SectorChips } from '@/components/SectorChips';
+import { SwitchRow } from '@/components/SwitchRow';
+import { getRegionName } from '@/core/geography';
+import { useServices } from '@/core/hooks';
+import type { Trip } from '@/core/stores/schemas';
+import { formatDayRange } from '@/lib/days';
+import { joinWords } from '@/lib/text';
+import { spacing } from '@/theme/tokens';
+
+import { DatesSheet } from './DatesSheet';
+import { RegionsSheet } from './RegionsSheet';
+
+/** A general strike shows through the sectors that it stops, so it needs no chip. */
+const TRIP_SECTORS = ['train', 'bus_metro', 'flight', 'ferry', 'taxi_ncc'] as const;
+const DEFAULT_DEPARTURE_TIME = '09:00';
+
+interface Props {
+  trip: Trip;
+  onChange: (fields: Partial<Trip>) => void;
+}
+
+export function TripForm({ trip, onChange }: Props) {
+  const { DateTimeField } = useServices();
+  const [openSheet, setOpenSheet] = useState<'regions' | 'dates' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isOneDay = trip.firstDay === trip.lastDay;
+  return (
+    <>
+      <RowCard>
+        <Row
+          icon="map-marker-outline"
+          color={trip.regions.length === 0 ? 'accentText' : 'text'}
+          title={joinWords(trip.regions.map(getRegionName)) || 'Choose regions'}
+          subtitle="Where"
+          onPress={() => setOpenSheet('regions')}
+        />
+        <Row
+          icon="calendar-range"
+          title={formatDayRange(trip.firstDay, trip.lastDay)}
+          subtitle="When"
+          onPress={() => setOpenSheet('dates')}
+        />
+        {isOneDay && (
+          <SwitchRow
+            icon="clock-outline"
+            title="Check a departure time"
+            isOn={trip.departureTime !== null}
+            onChange={(isOn) => onChange({ departureTime: isOn ? DEFAULT_DEPARTURE_TIME : null })}
+          />
+        )}
+        {isOneDay && trip.departureTime !== null && (
+          <Row
+            title="Leaving at"
+            trailing={
+              <DateTimeField
+                mode="time"
+                label="Departure time"
+                value={trip.departureTime}
+                onChange={(departureTime) => onChange({ departureTime })}
+              />
+            }
+          />
+        )}
+      </RowCard>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
+        <SectorChips
+          options={TRIP_SECTORS}
+          selected={trip.sectors}
+          onChange={(sectors) => onChange({ sectors })}
+        />
+      </ScrollView>
+      <RegionsSheet
+        isOpen={openSheet === 'regions'}
+        selected={trip.regions}
+        onChange={(regions) => onChange({ regions })}
+        onClose={closeSheet}
+      />
+      <DatesSheet
+        isOpen={openSheet === 'dates'}
+        range={trip}
+        onChange={onChange}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipScroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
