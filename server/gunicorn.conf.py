@@ -11,7 +11,7 @@ bind = f"{os.environ.get('BIND_ADDRESS') or '0.0.0.0'}:{os.environ.get('PORT') o
 workers = int(os.environ.get("WEB_CONCURRENCY") or 2)
 # A threaded worker keeps connections alive, and is not blocked by a client that sends nothing.
 worker_class = "gthread"
-threads = 2
+threads = 4
 # A wrong setting then stops the master with one line, instead of failing each worker.
 preload_app = True
 control_socket_disable = True

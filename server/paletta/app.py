@@ -7,13 +7,13 @@ from collections.abc import Mapping
 from pathlib import Path
 
 from flask import Flask
+from flask_mail import Mail
 from flask_migrate import Migrate
 
 from paletta.api.routes import register_api
 from paletta.cli import refresh_sources, run_scheduler
 from paletta.config import ConfigError, load_config
 from paletta.models import db
-from paletta.operator_mail import mail
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -29,7 +29,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
         sys.exit(str(error))
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    mail.init_app(app)
+    Mail(app)
     register_api(app)
     app.cli.add_command(refresh_sources)
     app.cli.add_command(run_scheduler)

@@ -11,6 +11,9 @@ OFFICIAL_SCHOOLS_URL = "https://gepas-api.perlapa.gov.it/api/Public/Scioperi/Pub
 FETCH_DEADLINE_SECONDS = 45
 DEFAULT_MAIL_PORT = 587
 MAIL_SECURITY_MODES = ("starttls", "tls", "none")
+# A second engine on the same database, on which a query is one round trip: no ping, BEGIN or
+# ROLLBACK. Every list request uses it.
+AUTOCOMMIT_BIND = "autocommit"
 
 # Without these timeouts, a request waits for minutes on a database host that drops packets.
 _CONNECT_ARGUMENTS = {"connect_timeout": 3, "tcp_user_timeout": 5000}
@@ -24,10 +27,17 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     """Return the Flask configuration for `environment`. An empty value counts as unset."""
     settings = {name: value.strip() for name, value in environment.items() if value.strip()}
     database_url = parse_database_url(settings.get("DATABASE_URL", ""))
-    engine_options = {"connect_args": _CONNECT_ARGUMENTS, "pool_pre_ping": True}
     return {
         "SQLALCHEMY_DATABASE_URI": database_url,
-        "SQLALCHEMY_ENGINE_OPTIONS": engine_options,
+        "SQLALCHEMY_ENGINE_OPTIONS": {"connect_args": _CONNECT_ARGUMENTS, "pool_pre_ping": True},
+        "SQLALCHEMY_BINDS": {
+            AUTOCOMMIT_BIND: {
+                "url": database_url,
+                "connect_args": _CONNECT_ARGUMENTS,
+                "isolation_level": "AUTOCOMMIT",
+                "skip_autocommit_rollback": True,
+            }
+        },
         "MINISTRY_URL": settings.get("MINISTRY_URL", OFFICIAL_MINISTRY_URL),
         "SCHOOLS_URL": settings.get("SCHOOLS_URL", OFFICIAL_SCHOOLS_URL),
         "FETCH_DEADLINE_SECONDS": FETCH_DEADLINE_SECONDS,

@@ -1,20 +1,38 @@
 """Tells the operator when a source starts failing and when it recovers."""
 
 import logging
+import ssl
+from smtplib import SMTP, SMTP_SSL
 
 from flask import current_app
-from flask_mail import Mail, Message
+from flask_mail import Connection, Message
 
-from paletta.deadline import call_with_deadline
 from paletta.domain import Source
 from paletta.sources.credits import CREDITS
 from paletta.sources.errors import FetchError
 from paletta.sources.text import normalize_whitespace
 
-SEND_DEADLINE_SECONDS = 15
+SMTP_TIMEOUT_SECONDS = 15
 
 logger = logging.getLogger(__name__)
-mail = Mail()
+
+
+class _VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout, and sends the password to any certificate."""
+
+    def configure_host(self) -> SMTP:
+        settings, context = self.mail, ssl.create_default_context()
+        address = settings.server, settings.port
+        host: SMTP
+        if settings.use_ssl:
+            host = SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+        else:
+            host = SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+        if settings.use_tls:
+            host.starttls(context=context)
+        if settings.username and settings.password:
+            host.login(settings.username, settings.password)
+        return host
 
 
 def report_failure(source: Source, failure: FetchError) -> None:
@@ -40,15 +58,8 @@ def _send_mail(subject: str, body: str) -> None:
     if recipient is None:
         logger.warning("%s. No mail was sent: MAIL_SERVER is not set.", subject)
         return
-    message = Message(subject, recipients=[recipient], body=body)
-    context = current_app.app_context()
-
-    def send_message() -> None:
-        with context:
-            mail.send(message)
-
     try:
-        # Flask-Mail sets no socket timeout.
-        call_with_deadline(send_message, SEND_DEADLINE_SECONDS)
-    except OSError as error:  # includes SMTPException and TimeoutError
+        with _VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject, recipients=[recipient], body=body))
+    except OSError as error:  # includes SMTPException, SSLError and TimeoutError
         logger.error("%s. The mail could not be sent: %r", subject, error)

@@ -1,3 +1,6 @@
+import ssl
+import subprocess
+from contextlib import contextmanager
 from email import message_from_bytes, policy
 from threading import Event
 
@@ -18,6 +21,16 @@ class Inbox(list):
         return "250 OK"
 
 
+@contextmanager
+def serve_smtp(inbox, **options):
+    controller = Controller(inbox, "127.0.0.1", find_free_port(), ready_timeout=30, **options)
+    controller.start()
+    try:
+        yield controller.port
+    finally:
+        controller.stop()
+
+
 def build_mail_settings(port):
     return {
         "MAIL_SERVER": "127.0.0.1",
@@ -35,10 +48,8 @@ def inbox():
 
 @pytest.fixture
 def settings(inbox):
-    controller = Controller(inbox, "127.0.0.1", find_free_port(), ready_timeout=30)
-    controller.start()
-    yield build_mail_settings(controller.port)
-    controller.stop()
+    with serve_smtp(inbox) as port:
+        yield build_mail_settings(port)
 
 
 def test_one_mail_on_failing_and_one_on_recovery(source, refresh, inbox):
@@ -73,7 +84,7 @@ def test_without_mail_settings_a_line_is_logged(database_url, caplog):
 
 
 def test_hanging_mail_server_is_logged_and_blocks_nothing(database_url, caplog, monkeypatch):
-    monkeypatch.setattr(operator_mail, "SEND_DEADLINE_SECONDS", 0.2)
+    monkeypatch.setattr(operator_mail, "SMTP_TIMEOUT_SECONDS", 0.2)
     has_finished = Event()
     with (
         serve_tcp(lambda _connection: has_finished.wait()) as port,
@@ -82,4 +93,34 @@ def test_hanging_mail_server_is_logged_and_blocks_nothing(database_url, caplog, 
     ):
         operator_mail.report_recovery(Source.TRANSPORT)
         has_finished.set()
-    assert "could not be sent: TimeoutError" in caplog.text
+    assert "could not be sent" in caplog.text
+
+
+@pytest.fixture(scope="module")
+def certificate_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("tls") / "localhost.pem"
+    key_path = path.with_suffix(".key")
+    command = ["openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=localhost"]
+    subprocess.run([*command, "-keyout", key_path, "-out", path], check=True, capture_output=True)
+    return path
+
+
+@pytest.mark.parametrize(
+    ("security", "option"), [("starttls", "tls_context"), ("tls", "ssl_context")]
+)
+@pytest.mark.parametrize("is_trusted", [True, False])
+def test_mail_is_sent_only_to_a_trusted_certificate(
+    database_url, inbox, certificate_path, monkeypatch, security, option, is_trusted
+):
+    if is_trusted:
+        monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    context.load_cert_chain(certificate_path, certificate_path.with_suffix(".key"))
+    overrides = {"MAIL_SERVER": "localhost", "MAIL_SECURITY": security}
+    with (
+        serve_smtp(inbox, **{option: context}) as port,
+        open_app(database_url, **build_mail_settings(port) | overrides) as app,
+        app.app_context(),
+    ):
+        operator_mail.report_recovery(Source.TRANSPORT)
+    assert bool(inbox) is is_trusted

@@ -15,7 +15,9 @@ from cachetools import LRUCache, cached
 from flask import Flask, Response, current_app, g, request
 from flask_compress import Compress
 from sqlalchemy import bindparam, select
+from sqlalchemy.exc import DBAPIError
 
+from paletta.config import AUTOCOMMIT_BIND
 from paletta.domain import Source
 from paletta.models import ListSnapshot, db
 
@@ -83,7 +85,16 @@ def build_cached_response(source: Source, load_body: BodyLoader, since: Hashable
 
 
 def _load_revision(source: Source) -> UUID | None:
-    with db.engine.connect() as connection:
+    try:
+        return _query_revision(source)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    return _query_revision(source)  # The database restarted, and the pool now reconnects.
+
+
+def _query_revision(source: Source) -> UUID | None:
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
         return connection.scalar(_REVISION_QUERY, {"source": source})
 
 

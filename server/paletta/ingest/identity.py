@@ -87,4 +87,4 @@ def _group_by_key(candidates: Mapping[str, Candidate]) -> dict[Hashable, list[st
 
 
 def _count_differences(first: Candidate, second: Candidate) -> int:
-    return sum(map(str.__ne__, first.values, second.values))
+    return sum(left != right for left, right in zip(first.values, second.values, strict=True))

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from flask import current_app
 from sqlalchemy import func, select
+from sqlalchemy.exc import DBAPIError
 
 from paletta.domain import ROME, Source
 from paletta.ingest.schools import reconcile_school_strikes
@@ -50,6 +51,8 @@ def _update_snapshot(snapshot: ListSnapshot, force: bool) -> FetchError | None:
         failure = error
         logger.error("Refresh of source=%s failed: %s", snapshot.source, error)
     except Exception as error:
+        if isinstance(error, DBAPIError) and error.connection_invalidated:
+            raise  # The transaction and its lock are gone, so nothing can be recorded.
         # A bug must also clear `ok`, or the app would trust a list that is no longer updated.
         failure = FetchError(ErrorCode.INTERNAL_ERROR, type(error).__name__)
         logger.exception("Refresh of source=%s failed", snapshot.source)

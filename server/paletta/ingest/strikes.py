@@ -10,6 +10,7 @@ from paletta.domain import MinistryRow, ParsedStrike, Status
 from paletta.ingest.identity import Candidate, build_candidate, hash_row, pair_candidates
 from paletta.ingest.limits import REPARSE_PERIOD, reject_mass_removal
 from paletta.models import Strike, StrikeChange, db
+from paletta.parsing.listed_dates import parse_listed_date
 from paletta.parsing.strike import parse_strike
 from paletta.sources.ministry import MinistryList
 
@@ -38,7 +39,7 @@ def reconcile_strikes(
         strike.id
         for strike in stored_strikes.values()
         if strike.status is Status.ACTIVE
-        and stored_rows[strike.id].parsed.listed_end_date >= list_date
+        and _get_last_list_date(stored_rows[strike.id]) >= list_date
     }
     missing_ids = stored_strikes.keys() - ids_by_hash.values()
     removed_ids = missing_ids & upcoming_ids
@@ -102,6 +103,15 @@ def _parse_stored_rows(
         strike.id: already_parsed.get(strike.row) or ParsedRow(strike.row, parse_strike(strike.row))
         for strike in strikes
     }
+
+
+def _get_last_list_date(stored: ParsedRow) -> date:
+    """Return the last day on which a missing row means that its strike was withdrawn.
+
+    The list drops a row after its typed end date, even one that is before its start date.
+    """
+    end_date = stored.parsed.listed_end_date
+    return min(end_date, parse_listed_date(stored.row.end_date) or end_date)
 
 
 def _match_rows(

@@ -8,7 +8,7 @@ import requests
 import urllib3
 from requests.adapters import HTTPAdapter
 
-from paletta.deadline import call_with_deadline
+from paletta.sources.deadline import call_with_deadline
 from paletta.sources.errors import ErrorCode, FetchError
 
 USER_AGENT = "Paletta/1.0 (independent strike information app)"

@@ -5,6 +5,7 @@ from threading import Event
 
 import pytest
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import OperationalError
 from werkzeug import Response
 
 from paletta.ingest import refresh as refresh_module
@@ -76,12 +77,23 @@ def test_first_success_after_a_failure_reports_no_changes(app, import_rows, sour
 
 @pytest.fixture
 def fail_after_writing(monkeypatch):
-    def reconcile_and_fail(*args, **kwargs):
-        reconcile_strikes(*args, **kwargs)
-        db.session.flush()
-        db.session.execute(text("SELECT 1 / 0"))
+    def inject_failure(statement="SELECT 1 / 0"):
+        def reconcile_and_fail(*args, **kwargs):
+            reconcile_strikes(*args, **kwargs)
+            db.session.flush()
+            db.session.execute(text(statement))
 
-    return lambda: monkeypatch.setattr(refresh_module, "reconcile_strikes", reconcile_and_fail)
+        monkeypatch.setattr(refresh_module, "reconcile_strikes", reconcile_and_fail)
+
+    return inject_failure
+
+
+def test_connection_lost_midway_changes_nothing(import_rows, client, fail_after_writing):
+    strikes = import_rows(build_rows(3))
+    fail_after_writing("SELECT pg_terminate_backend(pg_backend_pid())")
+    with pytest.raises(OperationalError):
+        import_rows(NEXT_ROWS)
+    assert client.get("/strikes").json["strikes"] == strikes
 
 
 def test_refresh_that_fails_midway_is_rolled_back(app, import_rows, client, fail_after_writing):

@@ -67,6 +67,15 @@ def test_missing_strike_is_removed_only_until_its_listed_end(import_rows, list_d
     assert get_statuses(import_rows([], list_date)) == [expected]
 
 
+@pytest.mark.parametrize(
+    ("end_date", "list_date"),
+    [("11/03/2027", date(2027, 3, 12)), ("20/03/2107", date(2027, 3, 21))],
+)
+def test_mistyped_end_date_causes_no_removal(import_rows, end_date, list_date):
+    import_rows([build_row(end_date=end_date)])
+    assert get_statuses(import_rows([], list_date)) == ["active"]
+
+
 def test_missing_cancelled_strike_stays_cancelled(import_rows):
     import_rows([CANCELLED_ROW])
     assert get_statuses(import_rows([])) == ["cancelled"]
