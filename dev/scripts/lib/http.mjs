@@ -18,7 +18,9 @@ export async function startHttpServer(getResponse, { host = '127.0.0.1', port = 
     response.end(body);
   });
   await once(server.listen(port, host), 'listening').catch((error) => {
-    throw new ScriptError(`Cannot listen on port ${port} (${error.code}). Set another PORT.`);
+    throw new ScriptError(
+      `Cannot listen on port ${port} (${error.code}). Stop the program that uses it, or choose another port (see docs/development.md).`,
+    );
   });
   const stop = addCleanup(() => {
     const closed = once(server.close(), 'close');

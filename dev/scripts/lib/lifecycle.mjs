@@ -4,13 +4,13 @@ import { constants } from 'node:os';
 /** An error whose message says what to do. It is printed without a stack trace. */
 export class ScriptError extends Error {}
 
-const cleanups = new Set();
+const cleanups = [];
 
 /** Registers `release` to run at exit. Returns a function that runs it earlier, at most once. */
 export function addCleanup(release) {
   let result;
   const cleanup = () => (result ??= Promise.resolve().then(release));
-  cleanups.add(cleanup);
+  cleanups.push(cleanup);
   return cleanup;
 }
 
@@ -18,7 +18,8 @@ let isExiting = false;
 
 async function exitAfterCleanup(exitCode) {
   isExiting = true;
-  for (const cleanup of [...cleanups].reverse()) await cleanup().catch(console.error);
+  // After a signal, `main` can still be running and add cleanups.
+  while (cleanups.length > 0) await cleanups.pop()().catch(console.error);
   process.exit(exitCode);
 }
 
