@@ -19,3 +19,6 @@ export function buildStorage(areas = [NAPLES], stores = {}) {
     Object.entries(states).map(([name, state]) => [`paletta.${name}`, { state, version: 1 }]),
   );
 }
+
+export const TRIAL = { trialStartMs: Date.parse('2027-01-12T20:00+01:00'), hasPurchase: false };
+export const EXPIRED_TRIAL = { trialStartMs: Date.parse('2026-12-01'), hasPurchase: false };

@@ -60,9 +60,11 @@ interface Props {
   timeline: Timeline;
   /** Marks the current time or a departure. */
   markerMinute?: number;
+  /** Names the sector for screen readers, where only an icon does on screen. */
+  subject?: string;
 }
 
-export function DayTimeline({ timeline, markerMinute }: Props) {
+export function DayTimeline({ timeline, markerMinute, subject }: Props) {
   const colors = useColors();
   const label = formatTimeline(timeline);
   return (
@@ -70,7 +72,7 @@ export function DayTimeline({ timeline, markerMinute }: Props) {
       accessible
       role="img"
       aria-hidden={label === ''}
-      accessibilityLabel={label}
+      accessibilityLabel={subject ? `${subject}: ${label}` : label}
       style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
     >
       {LAYERS.flatMap((layer) =>

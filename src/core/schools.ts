@@ -55,7 +55,7 @@ export function summarizeSchoolDays(
   const answer = getAnswer(strikeDays.length > 0, isFresh);
   const headlines: Record<Answer, string> = {
     strike: formatStrikeHeadline(strikeDays, today),
-    noStrike: 'No school strike in the next 7 days',
+    noStrike: 'No school strike this week',
     unavailable: 'School strikes: data unavailable',
   };
   return { answer, headline: headlines[answer] };

@@ -6,9 +6,13 @@ export function foldText(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** Whether `query` matches one of `names` from the start of any of its words. */
 export function matchesQuery(names: readonly string[], query: string): boolean {
   const foldedQuery = foldText(query);
-  return names.some((name) => foldText(name).includes(foldedQuery));
+  return names.some((name) => {
+    const words = name.split(/[\s'’-]/).map(foldText);
+    return words.some((_, index) => words.slice(index).join('').startsWith(foldedQuery));
+  });
 }
 
 /** Replaces control and bidirectional-override characters, which can reorder or hide text. */

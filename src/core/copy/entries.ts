@@ -39,7 +39,7 @@ export const STAFF_GROUP_LABELS: Record<Strike['staffGroup'], string | null> = {
 };
 
 export function getEntryCompanies(entry: Entry): string[] {
-  return getUnique(entry.notices.flatMap(({ strike }) => strike.companies));
+  return getUnique(entry.notices.flatMap(({ strike }) => strike.companies)).sort();
 }
 
 export function isGeneralStrike(entry: Entry): boolean {
@@ -63,10 +63,15 @@ export function formatStaff({ staffGroup, location }: Strike): string | null {
   return [STAFF_GROUP_LABELS[staffGroup], location].filter(Boolean).join(', ') || null;
 }
 
+/** All of a company's staff, in no place or in the one that its province already implies. */
+function isWholeCompany({ staffGroup, location, places }: Strike): boolean {
+  const isPlaceImplied = location === null || places.map(getPlaceName).includes(location);
+  return staffGroup === 'all_staff' && isPlaceImplied;
+}
+
 /** Names who is striking, or returns null when that adds nothing to the entry's title. */
 export function formatEntryStaff({ notices }: Entry): string | null {
   const strikes = notices.map(({ strike }) => strike);
-  const isWholeCompany = (strike: Strike) => strike.staffGroup === 'all_staff' && !strike.location;
   if (strikes.every(isWholeCompany)) return null;
 
   const [staff = null, ...otherStaff] = getUnique(strikes.map(formatStaff));
@@ -74,7 +79,7 @@ export function formatEntryStaff({ notices }: Entry): string | null {
   const groups = getUnique(strikes.map(({ staffGroup }) => STAFF_GROUP_LABELS[staffGroup]));
   // Naming only the known groups would understate a strike that also has an unknown one.
   if (!groups.every((group) => group !== null)) return null;
-  return capitalize(joinFirstWords(groups.map(uncapitalize), 3));
+  return capitalize(joinFirstWords(groups.map(uncapitalize).sort(), 3));
 }
 
 /** Names the places of a strike that is not national. */

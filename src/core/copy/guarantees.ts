@@ -14,7 +14,7 @@ import { uncapitalize } from '@/lib/text';
 
 import { formatInterval, getMainWindows } from './hours';
 
-export const ASK_YOUR_OPERATOR = 'Guaranteed hours: ask your operator';
+const ASK_YOUR_OPERATOR = 'Guaranteed hours: ask your operator';
 
 /** Beyond this, a one-line summary cannot name a useful operator. */
 const MAX_SUMMARIZED_OPERATORS = 2;
@@ -26,7 +26,8 @@ export function formatBand(band: Interval): string {
 }
 
 function formatBandList({ bands }: Guarantee): string {
-  return bands.map(formatBand).join(', ');
+  // "Until 08:30, from 17:30" would read as one range.
+  return bands.map(formatBand).join(bands[0]?.from === 0 ? ' and ' : ', ');
 }
 
 function summarizeLocalGuarantees(guarantees: readonly Guarantee[], entry: Entry): string {

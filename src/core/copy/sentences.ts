@@ -1,12 +1,6 @@
-import type { DayStatus } from '@/core/strikes/dayStatus';
+import { listDayWindows, type DayStatus } from '@/core/strikes/dayStatus';
 import { SECTORS, type Sector } from '@/core/strikes/sectors';
-import {
-  getKnownIntervals,
-  getWindowsOnDay,
-  isWholeDay,
-  preferPassengerWindows,
-  type StrikeWindow,
-} from '@/core/strikes/windows';
+import { getKnownIntervals, isWholeDay, type StrikeWindow } from '@/core/strikes/windows';
 import { getUnique, groupBy } from '@/lib/collections';
 import { formatTime, MINUTES_PER_DAY, type IsoDay } from '@/lib/days';
 import type { Interval } from '@/lib/intervals';
@@ -107,9 +101,7 @@ function formatEndedSentence(status: DayStatus, windows: readonly StrikeWindow[]
 /** Summarizes a day whose answer is STRIKE. Today's sentence leaves out what has ended. */
 export function formatStrikeSentence(status: DayStatus, now: RomeTime): string {
   const { day, entries } = status;
-  const dayWindows = preferPassengerWindows(
-    entries.flatMap((entry) => getWindowsOnDay(entry.windows, day)),
-  );
+  const dayWindows = listDayWindows(status);
   if (dayWindows.every((window) => window.sector === 'freight')) return FREIGHT_ONLY_SENTENCE;
 
   const windows = dayWindows.filter((window) => window.endMs > now.epochMs);

@@ -1,7 +1,8 @@
 import type { IsoDay } from '@/lib/days';
 
 import type { Entry } from './entries';
-import { coversDay } from './windows';
+import { sortSectors, type Sector } from './sectors';
+import { coversDay, getWindowsOnDay, preferPassengerWindows, type StrikeWindow } from './windows';
 
 export type Answer = 'strike' | 'noStrike' | 'unavailable';
 
@@ -27,4 +28,13 @@ export function getDayStatus(entries: readonly Entry[], day: IsoDay, isFresh: bo
       entry.windows.some((window) => coversDay(window, day)),
   );
   return { day, answer: getAnswer(dayEntries.length > 0, isFresh), entries: dayEntries };
+}
+
+/** Returns the windows that a summary of the day describes: freight only when it is alone. */
+export function listDayWindows({ day, entries }: DayStatus): readonly StrikeWindow[] {
+  return preferPassengerWindows(entries.flatMap((entry) => getWindowsOnDay(entry.windows, day)));
+}
+
+export function listDaySectors(status: DayStatus): Sector[] {
+  return sortSectors(listDayWindows(status).map(({ sector }) => sector));
 }

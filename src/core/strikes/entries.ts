@@ -3,7 +3,7 @@ import type { IsoDay } from '@/lib/days';
 
 import { getCompanyKey, getLocalCompanies } from './companies';
 import type { Notice } from './matching';
-import type { Sector } from './sectors';
+import { SECTORS, type Sector } from './sectors';
 import type { Strike } from './strike';
 import type { StrikeWindow } from './windows';
 
@@ -49,11 +49,18 @@ export function createEntry<EntryNotice extends Notice>(
   };
 }
 
-/** Groups `notices` into entries, ordered by first day. */
+function compareEntries(first: Entry, second: Entry): number {
+  return (
+    compareStrings(first.firstDay, second.firstDay) ||
+    SECTORS.indexOf(first.sector) - SECTORS.indexOf(second.sector)
+  );
+}
+
+/** Groups `notices` into entries, ordered by first day and then by sector. */
 export function groupNotices<EntryNotice extends Notice>(
   notices: readonly EntryNotice[],
 ): Entry<EntryNotice>[] {
   return [...groupBy(notices, ({ strike }) => getEntryKey(strike)).values()]
     .map(createEntry)
-    .sort((first, second) => compareStrings(first.firstDay, second.firstDay));
+    .sort(compareEntries);
 }

@@ -50,6 +50,13 @@ export function matchStrike(strike: Strike, { places, sectors }: StrikeFilter): 
   return isListed ? { strike, windows } : null;
 }
 
+export function selectWindows(
+  notices: readonly Notice[],
+  isSelected: (window: StrikeWindow) => boolean,
+): Notice[] {
+  return notices.map(({ strike, windows }) => ({ strike, windows: windows.filter(isSelected) }));
+}
+
 export function matchStrikes(strikes: readonly Strike[], filter: StrikeFilter): Notice[] {
   return strikes.map((strike) => matchStrike(strike, filter)).filter((notice) => notice !== null);
 }

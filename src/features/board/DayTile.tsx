@@ -1,38 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { AnswerFlaps, getFlapAnswer } from '@/components/AnswerFlaps';
 import { PanelHeading, PanelSection } from '@/components/BoardPanel';
 import { TextButton } from '@/components/Button';
-import { DayTimeline, TimelineAxis } from '@/components/DayTimeline';
 import { OfficialListLink } from '@/components/SourceFooter';
 import { Text } from '@/components/Text';
 import { LOADING_SENTENCE } from '@/core/copy/source';
-import type { Place } from '@/core/geography';
-import { getTimeline } from '@/core/guarantees/timeline';
 import { useNow } from '@/core/hooks';
 import type { DayStatus } from '@/core/strikes/dayStatus';
 import { formatDay } from '@/lib/days';
 
 import { formatDaySentence, type BoardContext } from './boardText';
 import { TileEntry } from './TileEntry';
+import { TodayTimeline } from './TodayTimeline';
 
 const COLLAPSED_ENTRY_COUNT = 3;
 
 function DaySentence({ status, context }: { status: DayStatus; context: BoardContext }) {
   return <Text>{formatDaySentence(status, context, useNow())}</Text>;
-}
-
-function TodayTimeline({ status, place }: { status: DayStatus; place: Place }) {
-  const timeline = useMemo(() => {
-    const notices = status.entries.flatMap((entry) => entry.notices);
-    return getTimeline(notices, status.day, [place]);
-  }, [status, place]);
-  return (
-    <>
-      <DayTimeline timeline={timeline} markerMinute={useNow().minute} />
-      <TimelineAxis />
-    </>
-  );
 }
 
 interface Props {

@@ -15,7 +15,7 @@ import {
   formatEntryTitle,
   formatNoticeCount,
 } from '@/core/copy/entries';
-import { ASK_YOUR_OPERATOR, summarizeGuarantees } from '@/core/copy/guarantees';
+import { summarizeGuarantees } from '@/core/copy/guarantees';
 import { ALL_DAY } from '@/core/copy/hours';
 import type { Place } from '@/core/geography';
 import type { Entry } from '@/core/strikes/entries';
@@ -26,12 +26,12 @@ import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 function GuaranteeLine({ text }: { text: string }) {
-  const isKnown = text !== ASK_YOUR_OPERATOR;
-  const color = isKnown ? 'success' : 'textMuted';
+  const hasHours = /\d/.test(text);
+  const color = hasHours ? 'success' : 'textMuted';
   return (
     <View style={styles.guarantee}>
       <View style={styles.guaranteeIcon}>
-        <Icon name={isKnown ? 'shield-check' : 'shield-outline'} size={14} color={color} />
+        <Icon name={hasHours ? 'shield-check' : 'shield-outline'} size={14} color={color} />
       </View>
       <Text variant="caption" color={color} style={styles.shrink}>
         {text}

@@ -4,9 +4,8 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ANSWER_LABELS, formatSectors } from '@/core/copy/labels';
-import type { DayStatus } from '@/core/strikes/dayStatus';
-import { SECTOR_ICONS, sortSectors } from '@/core/strikes/sectors';
-import { getWindowsOnDay, preferPassengerWindows } from '@/core/strikes/windows';
+import { listDaySectors, type DayStatus } from '@/core/strikes/dayStatus';
+import { SECTOR_ICONS } from '@/core/strikes/sectors';
 import { formatDay, formatShortWeekday, getDayOfMonth } from '@/lib/days';
 import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -18,13 +17,11 @@ const ICON_SIZE = 14;
 /** Seven columns leave no room for larger text. The day's label has the same information. */
 const MAX_FONT_SCALE = 1.3;
 
-function WeekDay({ status: { day, answer, entries } }: { status: DayStatus }) {
+function WeekDay({ status }: { status: DayStatus }) {
+  const { day, answer } = status;
   const colors = useColors();
   const isStrike = answer === 'strike';
-  const windows = preferPassengerWindows(
-    entries.flatMap((entry) => getWindowsOnDay(entry.windows, day)),
-  );
-  const sectors = sortSectors(windows.map(({ sector }) => sector));
+  const sectors = listDaySectors(status);
   const iconSectors = sectors.length > MAX_ICON_COUNT ? (['general'] as const) : sectors;
   const summary = isStrike ? `STRIKE, ${formatSectors(sectors)}` : ANSWER_LABELS[answer];
   return (

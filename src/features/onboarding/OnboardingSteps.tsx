@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ProvincePicker, RegionPicker } from '@/components/PlacePicker';
 import { BackBar, Screen, ScreenTitle } from '@/components/Screen';
-import { SectorField } from '@/components/SectorField';
 import { Text } from '@/components/Text';
 import { saveArea } from '@/core/areas';
 import { ALL_ITALY, findRegion, getRegionName, type Place } from '@/core/geography';
 import { useStores } from '@/core/hooks';
 import { SELECTABLE_SECTORS, type Sector } from '@/core/strikes/sectors';
 import { spacing } from '@/theme/tokens';
+
+import { SectorChecklist } from './SectorChecklist';
 
 interface StepProps {
   number: number;
@@ -91,7 +92,7 @@ export function SectorsStep() {
     <Step
       number={3}
       title="How do you travel?"
-      explanation="Turn off what you never use. You can change this later."
+      explanation="Untick what you never use, and keep at least one. You can change this later."
       action={
         <Button
           label="Show my board"
@@ -100,7 +101,7 @@ export function SectorsStep() {
         />
       }
     >
-      <SectorField selected={sectors} onChange={setSectors} />
+      <SectorChecklist selected={sectors} onChange={setSectors} />
     </Step>
   );
 }

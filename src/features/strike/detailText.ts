@@ -12,7 +12,7 @@ import { formatDayHours, formatSpan, getMainWindows, getOvernightSpan } from '@/
 import { SCOPE_LABELS, SECTOR_LABELS } from '@/core/copy/labels';
 import { formatSharedText } from '@/core/copy/source';
 import type { Entry } from '@/core/strikes/entries';
-import type { Notice } from '@/core/strikes/matching';
+import { selectWindows, type Notice } from '@/core/strikes/matching';
 import { SECTORS, type Sector } from '@/core/strikes/sectors';
 import { listWindowDays, type StrikeWindow } from '@/core/strikes/windows';
 import { getUnique, groupBy } from '@/lib/collections';
@@ -83,10 +83,7 @@ export function listSectorParts(entry: Entry): SectorPart[] {
     sector: windows[0].sector,
     isLocalRailOnly: windows[0].isLocalRailOnly,
     windows,
-    notices: entry.notices.map(({ strike }) => ({
-      strike,
-      windows: strike.windows.filter((window) => windows.includes(window)),
-    })),
+    notices: selectWindows(entry.notices, (window) => windows.includes(window)),
   }));
 }
 

@@ -1,0 +1,62 @@
+import { MILAN, NAPLES } from '@dev/fixtures/builders';
+import { EXPIRED_TRIAL, TRIAL } from '@dev/testing/createTestRuntime';
+import { press, renderApp, screen } from '@dev/testing/renderApp';
+
+const twoAreas = { path: '/areas', areas: [NAPLES, MILAN], stored: { entitlement: TRIAL } };
+
+it('adds an area in the trial', async () => {
+  await renderApp({ path: '/areas', stored: { entitlement: TRIAL } });
+
+  await press('Add an area');
+  await press(/^Choose a region/);
+  await press('Veneto', 'radio');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /^Veneto, All provinces/ })).toBeVisible();
+});
+
+it('lets a free user change the only area', async () => {
+  await renderApp({ path: '/areas' });
+
+  await press(/^Naples, Primary/);
+  await press('Naples, Province');
+  await press('Salerno', 'radio');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /^Salerno, Primary/ })).toBeVisible();
+});
+
+it('makes another area primary', async () => {
+  await renderApp(twoAreas);
+
+  await press(/^Milan/);
+  await press(/^Make primary/, 'switch');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /^Milan, Primary/ })).toBeVisible();
+});
+
+it('deletes an area after confirmation', async () => {
+  const { runtime } = await renderApp(twoAreas);
+
+  await press(/^Milan/);
+  await press('Delete area');
+  await press('Delete');
+
+  expect(runtime.stores.areas.getState().areas).toEqual([NAPLES]);
+});
+
+it('offers no deletion of the last area', async () => {
+  await renderApp({ path: `/areas/edit?id=${NAPLES.id}` });
+  expect(screen.queryByRole('button', { name: 'Delete area' })).toBeNull();
+});
+
+it('keeps extra areas, locked, after the trial', async () => {
+  await renderApp({ ...twoAreas, stored: { entitlement: EXPIRED_TRIAL } });
+  expect(screen.getByRole('button', { name: /^Milan, Locked/ })).toBeVisible();
+});
+
+it('sends a free user’s link to the new-area form to the Upgrade screen', async () => {
+  const { getPathname } = await renderApp({ path: '/areas/edit' });
+  expect(getPathname()).toBe('/upgrade');
+});

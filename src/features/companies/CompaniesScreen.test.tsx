@@ -1,0 +1,39 @@
+import { buildBusStrike, TOMORROW } from '@dev/fixtures/builders';
+import { enterText, press, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
+
+const search = (query) => enterText('Search a company or city', query);
+const listRowLabels = () =>
+  screen.getAllByRole('switch').map(({ props }) => props.accessibilityLabel);
+
+it('finds a bundled operator regardless of case and accents', async () => {
+  await renderApp({ path: '/companies' });
+  await search('BRESCIA MOBILITA');
+  expect(listRowLabels()).toEqual(['Brescia Mobilità, Brescia · Lombardy']);
+});
+
+it('lists a company once when it is both bundled and seen', async () => {
+  await renderApp({ path: '/companies', strikes: [buildBusStrike()] });
+  await search('anm');
+  expect(listRowLabels()).toEqual(['ANM, Naples · Campania']);
+});
+
+it('remembers a company after its strike has left the list', async () => {
+  const strikes = [buildBusStrike(TOMORROW, { company: 'Sita Sud' })];
+  const { backend } = await renderApp({ path: '/companies', strikes });
+  backend.strikes = [];
+
+  await returnToForeground();
+  await search('sita');
+
+  expect(listRowLabels()).toEqual(['Sita Sud, Campania']);
+});
+
+it('follows one of two operators with the same name', async () => {
+  await renderApp({ path: '/companies' });
+
+  await search('atm');
+  await press(/^ATM, Milan/, 'switch');
+
+  expect(screen.getByRole('switch', { name: /^ATM, Milan/ })).toBeChecked();
+  expect(screen.getByRole('switch', { name: /^ATM, Messina/ })).not.toBeChecked();
+});
