@@ -50,6 +50,11 @@ _LIST_HEADING = re.compile(
 # `RYANAIR LIMITED,`, `CAPTRAIN I.,`, `CMT TERNI,`
 _NAME_SUFFIX = rf"{LEGAL_FORM}|ITALIA|(?:I|{AREA_NAMES.pattern})(?= ,)"
 _SEPARATOR = re.compile(rf"(?: (?:{_NAME_SUFFIX})){{0,2}} (?:[,/-]|ED?) ")
+# `GRUPPO FSI E IMPRESE FERROVIARIE`, `IMPRESE ... FERROVIARIA ... E DELLA SOC. MERCITALIA RAIL`
+_RAIL_COMPANIES = r"IMPRESE (?:CHE SVOLGONO ATTIVITA )?FERROVIARI[AE]\b"
+_EVERY_RAIL_COMPANY = re.compile(
+    rf"\bED? (?:\w+ ){{0,3}}{_RAIL_COMPANIES}|{_RAIL_COMPANIES} (?:\w+ ){{0,4}}E (?:DELL[AE] )?SOC"
+)
 _FORMER_NAME = re.compile(r"\( EX [^()]*\)")
 
 _NEXT_WORD = (
@@ -74,8 +79,13 @@ _CONSONANTS = re.compile(r"[^AEIOUY]{2,}")
 
 
 def parse_companies(staff: str) -> tuple[str, ...]:
-    """Return the display name of each company that `staff` names and does not exclude."""
+    """Return the display name of each company that `staff` names and does not exclude.
+
+    A company named beside every rail company is omitted, since it would understate the strike.
+    """
     text = _FORMER_NAME.sub("", remove_exclusions(fold_text(staff)))
+    if _EVERY_RAIL_COMPANY.search(text):
+        return ()
     return tuple(dict.fromkeys(mention.name for mention in _find_mentions(text)))
 
 

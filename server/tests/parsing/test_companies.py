@@ -100,3 +100,17 @@ def test_every_spelling_in_the_table_gives_its_display_name():
 def test_no_spelling_belongs_to_two_companies():
     pairs = {(fold_text(spelling), name) for spelling, name in SPELLINGS}
     assert len(pairs) == len({spelling for spelling, _ in pairs})
+
+
+@pytest.mark.parametrize(
+    "staff",
+    [
+        "PERSONALE SOCC. GRUPPO FSI E TUTTE LE IMPRESE FERROVIARIE PRIVATE",
+        (
+            "PERSONALE IMPRESE CHE SVOLGONO ATTIVITA' FERROVIARIA DI TRASPORTO PASSEGGERI"
+            " E DELLA SOC. MERCITALIA RAIL"
+        ),
+    ],
+)
+def test_company_named_beside_every_rail_company_is_omitted(staff):
+    assert parse_companies(staff) == ()
