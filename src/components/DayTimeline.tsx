@@ -86,7 +86,12 @@ export function DayTimeline({ timeline, markerMinute, subject }: Props) {
         <View
           style={[
             styles.segment,
-            { left: toPercentage(markerMinute), width: 2, backgroundColor: colors.text },
+            styles.marker,
+            {
+              left: toPercentage(markerMinute),
+              backgroundColor: colors.text,
+              borderColor: colors.surface,
+            },
           ]}
         />
       )}
@@ -130,6 +135,7 @@ export function TimelineLegend({ timelines }: { timelines: readonly Timeline[] }
 const styles = StyleSheet.create({
   track: { height: 18, borderRadius: radius.small, overflow: 'hidden' },
   segment: { position: 'absolute', top: 0, bottom: 0 },
+  marker: { width: 4, marginLeft: -2, borderLeftWidth: 1, borderRightWidth: 1 },
   fill: { flex: 1 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },

@@ -18,7 +18,7 @@ export const TRANSPORT_LICENCE: SourceCredit = {
 };
 
 export const SCHOOLS_SOURCE: SourceCredit = {
-  name: 'Public-sector strike dashboard',
+  name: 'Department of Public Administration',
   url: 'https://crusc-gepas.perlapa.gov.it/home',
 };
 

@@ -114,6 +114,13 @@ describe('getTimeline', () => {
     ]);
   });
 
+  it('does not draw the night as part of a band that starts with the service', () => {
+    expect(getRanges(buildNationalStrike('bus_metro'), ROME, TOMORROW, 'guaranteed')).toEqual([
+      '06:00–08:30',
+      '17:00–20:00',
+    ]);
+  });
+
   it('draws no local band for a whole region, which has other operators too', () => {
     const strike = buildNationalStrike('bus_metro');
     expect(getRanges(strike, buildArea('lazio'), TOMORROW, 'guaranteed')).toEqual([]);

@@ -8,7 +8,7 @@ import {
   preferPassengerWindows,
   type StrikeWindow,
 } from '@/core/strikes/windows';
-import type { IsoDay } from '@/lib/days';
+import { MINUTES_PER_DAY, type IsoDay } from '@/lib/days';
 import {
   intersectIntervals,
   mergeIntervals,
@@ -23,6 +23,13 @@ export interface Timeline {
   strike: Interval[];
   varies: Interval[];
   guaranteed: Interval[];
+}
+
+/** A band "from the start of service" does not cover night services, so it counts from 06:00. */
+const DAYTIME: Interval[] = [{ from: 6 * 60, to: MINUTES_PER_DAY }];
+
+function getDaytimeBands({ bands }: Guarantee): Interval[] {
+  return bands.flatMap((band) => (band.from === 0 ? intersectIntervals([band], DAYTIME) : [band]));
 }
 
 /** Whether `guarantees` leave out no operator that the strike could stop. */
@@ -47,7 +54,7 @@ function getCommonBands(
 ): Interval[] {
   const guarantees = getWindowGuarantees(strike, window, day, places);
   if (!coversEveryOperator(guarantees, strike, places)) return [];
-  return guarantees.map(({ bands }) => bands).reduce(intersectIntervals);
+  return guarantees.map(getDaytimeBands).reduce(intersectIntervals);
 }
 
 export function getTimeline(
@@ -55,13 +62,13 @@ export function getTimeline(
   day: IsoDay,
   places: readonly Place[],
 ): Timeline {
-  const windows = notices.flatMap(({ strike, windows }) =>
-    getWindowsOnDay(windows, day).map((window) => ({ ...window, strike })),
+  const stoppages = notices.flatMap(({ strike, windows }) =>
+    getWindowsOnDay(windows, day).map((window) => ({ strike, window, sector: window.sector })),
   );
   const timeline: Timeline = { strike: [], varies: [], guaranteed: [] };
-  for (const window of preferPassengerWindows(windows)) {
+  for (const { strike, window } of preferPassengerWindows(stoppages)) {
     const interval = getDayInterval(window, day);
-    const bands = getCommonBands(window.strike, window, day, places);
+    const bands = getCommonBands(strike, window, day, places);
     const atRisk = hasKnownHours(window) ? timeline.strike : timeline.varies;
     atRisk.push(...subtractIntervals(interval, bands));
     timeline.guaranteed.push(...intersectIntervals([interval], bands));

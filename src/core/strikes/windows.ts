@@ -60,7 +60,7 @@ export function listWindowDays(windows: readonly StrikeWindow[]): IsoDay[] {
 }
 
 /** Drops freight windows, unless there are no others. */
-export function preferPassengerWindows<Window extends StrikeWindow>(
+export function preferPassengerWindows<Window extends Pick<StrikeWindow, 'sector'>>(
   windows: readonly Window[],
 ): readonly Window[] {
   const passengerWindows = windows.filter((window) => window.sector !== 'freight');

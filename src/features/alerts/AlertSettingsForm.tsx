@@ -79,7 +79,7 @@ export function AlertSettingsForm() {
       {settings.isEveningEnabled && <NextAlertPreview />}
       <Footnote>
         Alerts cover the sectors chosen both here and in each area. Your phone decides when Paletta
-        may check the list in the background, so an alert about a change can be hours late.
+        runs in the background, so alerts can arrive late.
       </Footnote>
     </>
   );

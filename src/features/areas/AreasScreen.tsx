@@ -30,7 +30,7 @@ export function AreasScreen() {
       {usableAreas.length < saved.areas.length && (
         <Banner
           icon="lock-outline"
-          message="Your other areas are kept, but locked"
+          message="Other areas are locked"
           action={{ label: 'Unlock', onPress: () => router.push('/upgrade') }}
         />
       )}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footnote, RowCard, SectionTitle } from '@/components/Card';
@@ -13,6 +14,7 @@ import { getPlaceName, type Place } from '@/core/geography';
 import { useHasPaidFeatures, useStores } from '@/core/hooks';
 import { SELECTABLE_SECTORS, type Sector } from '@/core/strikes/sectors';
 import { goBack } from '@/lib/navigation';
+import { spacing } from '@/theme/tokens';
 
 import { PlaceField } from './PlaceField';
 
@@ -28,7 +30,12 @@ function DeleteAreaButton({ area }: { area: Area }) {
 
   return (
     <>
-      <Button variant="danger" label="Delete area" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="danger"
+        label="Delete area"
+        onPress={() => setIsConfirming(true)}
+        style={styles.delete}
+      />
       <ConfirmDialog
         isOpen={isConfirming}
         title={`Delete ${getPlaceName(area)}?`}
@@ -77,7 +84,7 @@ export function EditAreaScreen() {
         <RowCard>
           <SwitchRow
             title="Make primary"
-            subtitle="The widget’s area, and the one that stays free"
+            subtitle="Shown in the widget, and always free"
             isOn={becomesPrimary}
             onChange={setBecomesPrimary}
           />
@@ -92,3 +99,5 @@ export function EditAreaScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ delete: { marginTop: spacing.xl } });

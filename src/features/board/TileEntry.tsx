@@ -17,6 +17,7 @@ import {
 } from '@/core/copy/entries';
 import { summarizeGuarantees } from '@/core/copy/guarantees';
 import { ALL_DAY } from '@/core/copy/hours';
+import { SECTOR_LABELS } from '@/core/copy/labels';
 import type { Place } from '@/core/geography';
 import type { Entry } from '@/core/strikes/entries';
 import { SECTOR_ICONS } from '@/core/strikes/sectors';
@@ -54,7 +55,7 @@ export const TileEntry = memo(function TileEntry({ entry, day, isToday, place }:
   const hours = formatEntryDayHours(entry, day);
   const details = [
     joinDetails([
-      entry.sector !== 'general' && formatEntryDaySectors(entry, day),
+      !hours.startsWith(SECTOR_LABELS.train) && formatEntryDaySectors(entry, day),
       hours === ALL_DAY && !isToday ? 'From 00:00' : hours,
       formatNoticeCount(entry),
     ]),

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AnswerFlaps, getFlapAnswer } from '@/components/AnswerFlaps';
 import { BoardPanel, PanelHeading, PanelSection } from '@/components/BoardPanel';
@@ -31,7 +31,7 @@ export function SchoolsScreen() {
       <ListStatusBanner status={listStatus} />
       <BoardPanel>
         <PanelSection>
-          <PanelHeading title="Schools" detail="Next 7 days" />
+          <PanelHeading title="Today and the next 7 days" />
           <AnswerFlaps subject="Schools" answer={flapAnswer} />
           <Text>{flapAnswer === 'loading' ? LOADING_SENTENCE : sentences[answer]}</Text>
         </PanelSection>
@@ -48,10 +48,12 @@ export function SchoolsScreen() {
       )}
       <View>
         <Footnote>{`Source: ${source.name}, ${checkedLabel}.`}</Footnote>
-        <View style={{ paddingHorizontal: spacing.xs }}>
+        <View style={styles.link}>
           <TextButton role="link" label="Open the dashboard" onPress={() => openLink(source.url)} />
         </View>
       </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: spacing.xs } });

@@ -55,6 +55,7 @@ export function TripForm({ trip, onChange }: Props) {
         )}
         {isOneDay && trip.departureTime !== null && (
           <Row
+            icon="clock-start"
             title="Leaving at"
             trailing={
               <DateTimeField

@@ -17,7 +17,7 @@ export function UpgradeActions() {
 
   function startTrialAndClose(): void {
     startTrial(runtime);
-    showMessage('Your trial has started.');
+    showMessage('Your trial has started. Turn alerts on in the Alerts tab.');
     goBack();
   }
 

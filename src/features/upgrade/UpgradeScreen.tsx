@@ -6,6 +6,7 @@ import { Row, type RowProps } from '@/components/Row';
 import { Screen, screenStyles, ScreenTitle } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TrialTag } from '@/components/TrialTag';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { useEntitlementState } from '@/core/hooks';
 import { goBack } from '@/lib/navigation';
 import { spacing } from '@/theme/tokens';
@@ -34,6 +35,8 @@ const BENEFITS: readonly RowProps[] = [
 
 export function UpgradeScreen() {
   const isPaid = useEntitlementState() === 'paid';
+  // A fixed footer of three buttons would leave no room to scroll on a small screen.
+  const isNarrow = useIsNarrowLayout();
   const header = (
     <View style={screenStyles.bar}>
       <View>
@@ -43,7 +46,7 @@ export function UpgradeScreen() {
     </View>
   );
   return (
-    <Screen header={header} footer={<UpgradeActions />}>
+    <Screen header={header} footer={!isNarrow && <UpgradeActions />}>
       <View style={styles.heading}>
         <ScreenTitle>{isPaid ? 'Everything is unlocked' : 'Know the night before'}</ScreenTitle>
         <Text color="textMuted">
@@ -58,6 +61,7 @@ export function UpgradeScreen() {
           <Row key={benefit.title} {...benefit} />
         ))}
       </RowCard>
+      {isNarrow && <UpgradeActions />}
     </Screen>
   );
 }
