@@ -10,6 +10,7 @@ import {
   TODAY,
   TOMORROW,
 } from '@dev/fixtures/builders';
+import storageVersion1 from '@dev/fixtures/storageVersion1.json';
 import { ALL_ALERTS, createTestRuntime, TRIAL } from '@dev/testing/createTestRuntime';
 
 import { saveArea } from './areas';
@@ -188,6 +189,15 @@ describe('evening alerts', () => {
 });
 
 describe('stored state', () => {
+  it.each(Object.entries(storageVersion1))('loads version 1 of %s whole', async (key, value) => {
+    const { runtime } = await createTestRuntime();
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+
+    await runtime.load();
+
+    expect(runtime.stores[key.replace('paletta.', '')].getState()).toEqual(value.state);
+  });
+
   it.each([
     ['is not JSON', '{"state":'],
     ['has the wrong shape', JSON.stringify({ state: { companies: 7 }, version: 1 })],

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, type BannerProps } from '@/components/Banner';
+import type { BannerProps } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { OutcomeBanner } from '@/components/OutcomeBanner';
 import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import type { Snapshot } from '@/core/api/schemas';
 import { useServices } from '@/core/hooks';
@@ -67,7 +68,7 @@ export function StrikeActions({ detail, snapshot, onShare }: Props) {
         )}
         <Button variant="secondary" label="Share" icon="export-variant" onPress={onShare} />
       </View>
-      {outcome && <Banner {...OUTCOME_BANNERS[outcome]} />}
+      {outcome && <OutcomeBanner {...OUTCOME_BANNERS[outcome]} />}
     </>
   );
 }

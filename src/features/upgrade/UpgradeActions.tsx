@@ -1,5 +1,5 @@
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { OutcomeBanner } from '@/components/OutcomeBanner';
 import { TRIAL_DAYS } from '@/core/entitlement';
 import { useEntitlementState, useRuntime, useShowMessage } from '@/core/hooks';
 import { startTrial } from '@/core/purchases';
@@ -23,7 +23,7 @@ export function UpgradeActions() {
 
   return (
     <>
-      {banner && <Banner {...banner} />}
+      {banner && <OutcomeBanner {...banner} />}
       {state === 'free' && (
         <Button label={`Start ${TRIAL_DAYS}-day trial`} onPress={startTrialAndClose} />
       )}
