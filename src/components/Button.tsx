@@ -13,6 +13,7 @@ const VARIANTS = {
   secondary: { fill: 'surface', text: 'text' },
   raised: { fill: 'surfaceRaised', text: 'text' },
   danger: { fill: 'dangerContainer', text: 'danger' },
+  disabled: { fill: 'outline', text: 'text' },
   plain: { fill: 'background', text: 'textMuted' },
 } as const satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
@@ -37,7 +38,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   // Dimmed yellow reads as a rendering fault, so a disabled button is neutral.
-  const { fill, text } = VARIANTS[isDisabled && variant === 'primary' ? 'raised' : variant];
+  const { fill, text } = VARIANTS[isDisabled && variant === 'primary' ? 'disabled' : variant];
   return (
     <Touchable
       accessibilityLabel={label}

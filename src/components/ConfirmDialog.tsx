@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -23,10 +24,16 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: Props) {
+  const colors = useColors();
   return (
     <Portal>
-      <Dialog visible={isOpen} onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
+      <Modal
+        visible={isOpen}
+        onDismiss={onCancel}
+        style={styles.overlay}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
@@ -35,14 +42,16 @@ export function ConfirmDialog({
           </Text>
           <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
           <Button variant="raised" label="Cancel" onPress={onCancel} />
-        </Dialog.Content>
-      </Dialog>
+        </ScrollView>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.board },
-  content: { gap: spacing.sm },
+  // Paper's default margins would leave the status bar and the home bar undimmed.
+  overlay: { marginTop: 0, marginBottom: 0 },
+  dialog: { maxHeight: '85%', marginHorizontal: spacing.xl, borderRadius: radius.board },
+  content: { gap: spacing.sm, padding: spacing.xl },
   message: { marginBottom: spacing.sm },
 });

@@ -61,7 +61,7 @@ export function ScreenTitle({ children }: { children: string }) {
 /** A tab's or a sheet's title, with an optional control at the right. */
 export function TitleBar({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <View style={screenStyles.bar}>
+    <View style={[screenStyles.bar, screenStyles.wrappingBar]}>
       <ScreenTitle>{title}</ScreenTitle>
       {children}
     </View>
@@ -116,6 +116,7 @@ export const screenStyles = StyleSheet.create({
   stack: { flexGrow: 1, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
   title: { flexShrink: 1 },
+  wrappingBar: { flexWrap: 'wrap' },
   bar: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   Extrapolation,
@@ -17,13 +17,16 @@ const SETTLE_DURATION_MS = 650;
 /** The share of the whole animation that one flap's turn takes. */
 const TURN_SHARE = 0.4;
 
+/** `SIZES` are for this screen width. A narrower screen scales them down. */
+const REFERENCE_WIDTH = 390;
+
 const SIZES = {
   large: { height: 52, fontSize: 28, gap: 3, borderRadius: 5 },
   medium: { height: 38, fontSize: 19, gap: 3, borderRadius: 4 },
   small: { height: 24, fontSize: 12, gap: 2, borderRadius: 3 },
 };
 
-export type FlapSize = keyof typeof SIZES;
+type FlapSize = keyof typeof SIZES;
 
 interface FlapProps {
   letter: string;
@@ -36,7 +39,11 @@ interface FlapProps {
 
 /** A blank upper leaf falls to the hinge, then the lower leaf falls from it with the letter. */
 function Flap({ letter, color, size, progress, start }: FlapProps) {
-  const { height, fontSize, borderRadius } = SIZES[size];
+  const scale = Math.min(1, useWindowDimensions().width / REFERENCE_WIDTH);
+  // An even height puts the hinge on a whole point, so the letter's halves meet.
+  const height = 2 * Math.round((SIZES[size].height * scale) / 2);
+  const fontSize = SIZES[size].fontSize * scale;
+  const { borderRadius } = SIZES[size];
   const middle = start + TURN_SHARE / 2;
   const end = start + TURN_SHARE;
   const upperLeafStyle = useAnimatedStyle(() => ({

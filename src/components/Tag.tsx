@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
   dot: { width: 7, height: 7, borderRadius: radius.pill },
   label: { flexShrink: 1 },

@@ -32,7 +32,6 @@ export const alertSettingsSchema = z.object({
   isChangesEnabled: z.boolean(),
   sectors,
 });
-export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 
 export const changeLogSchema = z.object({
   /** Null before the first sync. */

@@ -42,11 +42,11 @@ function LockedAlerts() {
           </Text>
         </PanelSection>
       </BoardPanel>
+      <Button label="Unlock alerts" onPress={() => router.push('/upgrade')} />
       <RowCard>
         <Row title="Evening before" subtitle="One reminder for each strike" trailing={lock} />
         <Row title="New and called off" subtitle="When the official list changes" trailing={lock} />
       </RowCard>
-      <Button label="Unlock alerts" onPress={() => router.push('/upgrade')} />
     </>
   );
 }

@@ -3,13 +3,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CardSlice } from '@/components/Card';
+import { CardSlice, Footnote } from '@/components/Card';
 import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
 import { EmptyState } from '@/components/EmptyState';
 import { FollowRow } from '@/components/FollowRow';
 import { BackBar, ScreenFrame, screenStyles, ScreenTitle } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
 import { useStores } from '@/core/hooks';
 import { getCompanyKey, isSameCompany } from '@/core/strikes/companies';
 import { spacing } from '@/theme/tokens';
@@ -47,11 +46,13 @@ export function CompaniesScreen() {
   const listHeader = (
     <View style={styles.listHeader}>
       <ScreenTitle>Companies</ScreenTitle>
-      <Text color="textMuted">
-        Follow the companies you use to hide other local strikes in their region. National and
-        regional strikes always show.
-      </Text>
       <SearchField label="Search a company or city" value={query} onChange={setQuery} />
+      {query === '' && (
+        <Footnote>
+          Follow the companies you use to hide other local strikes in their region. National and
+          regional strikes always show.
+        </Footnote>
+      )}
       <ChipGroup>
         <ChoiceChip
           role="radio"
