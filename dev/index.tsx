@@ -9,21 +9,15 @@ import { UpgradeBanner } from '@/features/upgrade/UpgradeBanner';
 import { createBrowserPlatform } from './preview/browserPlatform';
 import { Controls } from './preview/Controls';
 import { DevFrame } from './preview/DevFrame';
+import { createPhonePlatform } from './preview/phonePlatform';
 import { parsePresets } from './preview/presets';
 import { SafeAreaFrame } from './preview/SafeAreaFrame';
 import { FakeAdSlot } from './services/FakeAdSlot';
 
 const isBrowser = Platform.OS === 'web';
 const presets = parsePresets(isBrowser ? window.location.search : '');
-const platform = isBrowser ? createBrowserPlatform(presets) : loadPhonePlatform();
+const platform = isBrowser ? createBrowserPlatform(presets) : createPhonePlatform();
 const controls = new Controls(presets, platform.timeZone);
-
-/** The native modules throw when a browser evaluates them, so they are loaded on demand. */
-function loadPhonePlatform() {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const module: typeof import('./preview/phonePlatform') = require('./preview/phonePlatform');
-  return module.createPhonePlatform();
-}
 
 const runtime = createRuntime({
   ...platform.services,

@@ -21,7 +21,7 @@ export function DevPanel({ controls, runtime }: { controls: Controls; runtime: R
   function applyChange(change: () => void) {
     change();
     rerender();
-    void runtime.sync();
+    void runtime.runSync();
   }
   const setTime = (newEpochMs: number) => applyChange(() => controls.clock.setTime(newEpochMs));
 

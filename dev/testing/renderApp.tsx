@@ -32,7 +32,7 @@ export async function renderApp({ path = '/', ...options }: TestOptions & { path
   return { backend, services, runtime, getPathname, tickTo };
 }
 
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
@@ -64,6 +64,6 @@ export async function getSharedText(buttonName: string): Promise<string | undefi
   const share = jest
     .spyOn(Share, 'share')
     .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
-  await press(buttonName);
+  await pressControl(buttonName);
   return share.mock.lastCall?.[0].message;
 }

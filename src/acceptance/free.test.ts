@@ -9,17 +9,23 @@ import {
   TODAY,
   TOMORROW,
 } from '@dev/fixtures/builders';
-import { getFlapText, getSharedText, press, renderApp, screen } from '@dev/testing/renderApp';
+import {
+  getFlapText,
+  getSharedText,
+  pressControl,
+  renderApp,
+  screen,
+} from '@dev/testing/renderApp';
 
 test('acceptance 1: a fresh install leads through onboarding to the Lombardy Board', async () => {
   await renderApp({ areas: [] });
   expect(screen.getByText('An independent app')).toBeVisible();
 
-  await press('Choose my area');
-  await press(/^Lombardy/, 'radio');
-  await press('Continue');
-  await press('Continue');
-  await press('Show my board');
+  await pressControl('Choose my area');
+  await pressControl(/^Lombardy/, 'radio');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Show my board');
 
   expect(screen.getByRole('button', { name: /^Lombardy, All provinces/ })).toBeVisible();
   expect(getFlapText('Today')).toBe('NO STRIKE');
@@ -73,8 +79,8 @@ test('acceptance 11: a denied calendar permission is explained and sharing stays
     configure: ({ calendar }) => (calendar.result = 'denied'),
   });
 
-  await press(/^ANM/);
-  await press('Add to calendar');
+  await pressControl(/^ANM/);
+  await pressControl('Add to calendar');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/isn’t allowed to add to your calendar/);
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();

@@ -2,7 +2,7 @@ import { buildBusStrike, parseRomeTime, TODAY, TOMORROW } from '@dev/fixtures/bu
 import { ALL_ALERTS, TRIAL } from '@dev/testing/createTestRuntime';
 import {
   enterText,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   returnToForeground,
@@ -14,7 +14,7 @@ const trialWithAlerts = { entitlement: TRIAL, alertSettings: ALL_ALERTS };
 test('acceptance 6: a free user who adds a second area gets the Upgrade screen', async () => {
   await renderApp({ path: '/areas' });
 
-  await press('Add an area');
+  await pressControl('Add an area');
 
   expect(screen.getByRole('button', { name: 'Unlock for €3.99' })).toBeVisible();
 });
@@ -22,9 +22,9 @@ test('acceptance 6: a free user who adds a second area gets the Upgrade screen',
 test('acceptance 7: in the trial, an evening alert set to 19:00 fires at 19:00 today', async () => {
   const { services } = await renderApp({ path: '/alerts', strikes: [buildBusStrike(TOMORROW)] });
 
-  await press('Unlock alerts');
-  await press('Start 14-day trial');
-  await press(/^Evening before/, 'switch');
+  await pressControl('Unlock alerts');
+  await pressControl('Start 14-day trial');
+  await pressControl(/^Evening before/, 'switch');
   await enterText('Alert time', '19:00');
   services.push.advanceTo(parseRomeTime(`${TODAY}T23:59`).epochMs);
 

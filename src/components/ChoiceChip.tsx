@@ -21,7 +21,7 @@ export function ChoiceChip({ label, icon, role = 'checkbox', isSelected, onPress
   const colors = useColors();
   const color = isSelected ? 'background' : 'textMuted';
 
-  function select(): void {
+  function selectChip(): void {
     void selectionAsync();
     onPress();
   }
@@ -31,7 +31,7 @@ export function ChoiceChip({ label, icon, role = 'checkbox', isSelected, onPress
       role={role}
       accessibilityLabel={label}
       aria-checked={isSelected}
-      onPress={select}
+      onPress={selectChip}
       style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}

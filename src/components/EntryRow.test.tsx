@@ -26,7 +26,7 @@ it('re-renders on the minute tick only the row whose status changes', async () =
 
   for (const time of ['10:59', '11:00', '11:01']) {
     services.clock.setTime(parseRomeTime(`${TODAY}T${time}`).epochMs);
-    await act(() => runtime.tick());
+    await act(() => runtime.updateTime());
   }
 
   expect(onRender.mock.calls.map(([id]) => id)).toEqual([TODAY]);

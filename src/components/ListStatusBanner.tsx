@@ -5,7 +5,7 @@ import { Banner } from './Banner';
 
 /** Says when the answers come from a list that could not be updated. */
 export function ListStatusBanner({ status }: { status: ListStatus }) {
-  const { sync } = useRuntime();
+  const { runSync } = useRuntime();
   const { snapshot, isFresh, isLoading, isOffline } = status;
   if (!isOffline && (isFresh || isLoading)) return null;
 
@@ -16,7 +16,7 @@ export function ListStatusBanner({ status }: { status: ListStatus }) {
     <Banner
       icon={isOffline ? 'cloud-off-outline' : 'clock-alert-outline'}
       message={`${isOffline ? 'Offline' : 'Not updated'} – ${list}`}
-      action={{ label: isLoading ? 'Trying…' : 'Retry', onPress: () => void sync() }}
+      action={{ label: isLoading ? 'Trying…' : 'Retry', onPress: () => void runSync() }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
@@ -16,18 +16,24 @@ interface FrameProps {
   footer?: ReactNode;
   /** The tab bar already clears the bottom inset. */
   isTab?: boolean;
+  /** The distance from the top of the display to the top of the screen, in a sheet. */
+  topOffset?: number;
   children: ReactNode;
 }
 
 /** A screen whose child does its own scrolling. */
-export function ScreenFrame({ header, footer, isTab = false, children }: FrameProps) {
+export function ScreenFrame({ header, footer, isTab = false, topOffset, children }: FrameProps) {
   const colors = useColors();
   return (
     <SafeAreaView
       edges={isTab ? ['top', 'left', 'right'] : undefined}
       style={[screenStyles.fill, { backgroundColor: colors.background }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={screenStyles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={topOffset}
+        style={screenStyles.fill}
+      >
         {header && <View style={screenStyles.header}>{header}</View>}
         {children}
         {footer && <View style={screenStyles.footer}>{footer}</View>}
@@ -78,6 +84,9 @@ export function BackBar({ children }: { children?: ReactNode }) {
   );
 }
 
+/** The gap that iOS leaves between the status bar and a page sheet. */
+const IOS_SHEET_MARGIN = 10;
+
 interface SheetProps extends Pick<FrameProps, 'footer' | 'children'> {
   title: string;
   isOpen: boolean;
@@ -85,6 +94,8 @@ interface SheetProps extends Pick<FrameProps, 'footer' | 'children'> {
 }
 
 export function Sheet({ title, isOpen, onClose, ...screenProps }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const topOffset = Platform.OS === 'ios' ? insets.top + IOS_SHEET_MARGIN : 0;
   const header = (
     <View style={screenStyles.sheetHeader}>
       <TitleBar title={title}>
@@ -102,7 +113,7 @@ export function Sheet({ title, isOpen, onClose, ...screenProps }: SheetProps) {
     >
       {/* A modal is a separate native window with insets of its own. */}
       <SafeAreaProvider>
-        <Screen header={header} {...screenProps} />
+        <Screen header={header} topOffset={topOffset} {...screenProps} />
       </SafeAreaProvider>
     </Modal>
   );

@@ -30,7 +30,7 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
 
 /** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ isOn, onChange, ...props }: Props) {
-  function toggle(): void {
+  function toggleSwitch(): void {
     void selectionAsync();
     onChange(!isOn);
   }
@@ -40,7 +40,7 @@ export function SwitchRow({ isOn, onChange, ...props }: Props) {
       {...props}
       role="switch"
       aria-checked={isOn}
-      onPress={toggle}
+      onPress={toggleSwitch}
       trailing={<SwitchIndicator isOn={isOn} />}
     />
   );

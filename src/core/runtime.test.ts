@@ -23,7 +23,7 @@ const newStrike = buildBusStrike('2027-01-20');
 /** Returns a trial user's runtime after its first sync, with an ANM strike tomorrow. */
 async function createSyncedRuntime() {
   const context = await createTestRuntime({ stored, strikes: [buildBusStrike()] });
-  await context.runtime.sync();
+  await context.runtime.runSync();
   const publishStrike = (strike) =>
     context.backend.publish([...context.backend.strikes, strike], { new: [strike.id] });
   return { ...context, push: context.services.push, publishStrike };
@@ -36,7 +36,7 @@ it('alerts, re-plans and updates the widget from stored state alone', async () =
   publishStrike(newStrike);
   services.widget.timeline = [];
 
-  await createRuntime(services).sync();
+  await createRuntime(services).runSync();
 
   expect(push.delivered).toMatchObject([{ title: 'New strike in Naples' }]);
   expect(push.scheduled).toHaveLength(2);
@@ -51,7 +51,7 @@ describe('a failed fetch', () => {
     backend.publish([], { removed: [backend.strikes[0].id] });
     backend.fault = fault;
 
-    expect(await createRuntime(services).sync()).toBe(false);
+    expect(await createRuntime(services).runSync()).toBe(false);
 
     expect(push.delivered).toEqual([]);
     expect(push.scheduled).toHaveLength(1);
@@ -62,7 +62,7 @@ describe('a failed fetch', () => {
     await AsyncStorage.setItem('paletta.strikes', '{');
     backend.fault = 'offline';
 
-    await createRuntime(services).sync();
+    await createRuntime(services).runSync();
 
     expect(push.scheduled).toHaveLength(1);
   });
@@ -72,7 +72,7 @@ it('keeps the cache when the server has no list yet', async () => {
   const { backend, runtime } = await createSyncedRuntime();
   Object.assign(backend, { strikes: [], snapshot: { ok: false, listDate: null } });
 
-  await runtime.sync();
+  await runtime.runSync();
 
   expect(runtime.stores.strikes.getState().list.strikes).toHaveLength(1);
 });
@@ -83,8 +83,8 @@ it('does not let a slow earlier response replace a newer one', async () => {
   const slowResponse = new Promise((resolve) => (resolveSlowRequest = resolve));
   jest.spyOn(services.api, 'getStrikes').mockReturnValueOnce(slowResponse);
 
-  const slowSync = runtime.sync();
-  await runtime.sync();
+  const slowSync = runtime.runSync();
+  await runtime.runSync();
   resolveSlowRequest(buildStrikeList([]));
   await slowSync;
 
@@ -96,7 +96,7 @@ describe('change alerts', () => {
     const { backend, runtime, services } = await createTestRuntime({ stored });
     backend.publish([newStrike], { new: [newStrike.id] });
 
-    await runtime.sync();
+    await runtime.runSync();
 
     expect(services.push.delivered).toEqual([]);
   });
@@ -106,7 +106,7 @@ describe('change alerts', () => {
     publishStrike(buildBusStrike(TOMORROW, ATM_MILAN));
     runtime.stores.areas.setState((saved) => saveArea(saved, MILAN));
 
-    await runtime.sync();
+    await runtime.runSync();
 
     expect(push.delivered).toEqual([]);
   });
@@ -115,8 +115,8 @@ describe('change alerts', () => {
     const { runtime, services, push, publishStrike } = await createSyncedRuntime();
     publishStrike(newStrike);
 
-    await Promise.all([runtime.sync(), runtime.sync()]);
-    await createRuntime(services).sync();
+    await Promise.all([runtime.runSync(), runtime.runSync()]);
+    await createRuntime(services).runSync();
 
     expect(push.delivered).toHaveLength(1);
   });
@@ -132,8 +132,8 @@ describe('change alerts', () => {
       .mockImplementationOnce(schedule)
       .mockRejectedValueOnce(new Error());
 
-    await runtime.sync();
-    await runtime.sync();
+    await runtime.runSync();
+    await runtime.runSync();
 
     expect(push.delivered.map(({ body }) => body.slice(0, 6))).toEqual(['Wed 20', 'Thu 21']);
   });
@@ -145,8 +145,8 @@ describe('change alerts', () => {
     publishStrike(newStrike);
     jest.spyOn(services.api, 'getStrikes').mockResolvedValueOnce(cachedList);
 
-    await runtime.sync();
-    await runtime.sync();
+    await runtime.runSync();
+    await runtime.runSync();
 
     expect(push.delivered).toMatchObject([{ title: 'New strike in Naples' }]);
   });
@@ -157,7 +157,7 @@ describe('evening alerts', () => {
     const { backend, runtime, push } = await createSyncedRuntime();
     backend.strikes[0].status = 'cancelled';
 
-    await runtime.sync();
+    await runtime.runSync();
 
     expect(push.scheduled).toEqual([]);
   });
@@ -166,7 +166,7 @@ describe('evening alerts', () => {
     const { runtime, services, push } = await createSyncedRuntime();
     services.clock.setTime(parseRomeTime(`${TODAY}T20:10`).epochMs);
 
-    await runtime.sync();
+    await runtime.runSync();
 
     expect(push.scheduled).toHaveLength(1);
   });
@@ -182,7 +182,7 @@ describe('evening alerts', () => {
       configure: ({ secureStorage }) => secureStorage.items.set(PURCHASE_TOKEN_KEY, 'token'),
     });
 
-    await runtime.sync();
+    await runtime.runSync();
 
     expect(services.push.scheduled).toMatchObject([{ localAt: Date.parse(expected) }]);
   });
@@ -193,7 +193,7 @@ describe('stored state', () => {
     const { runtime } = await createTestRuntime();
     await AsyncStorage.setItem(key, JSON.stringify(value));
 
-    await runtime.load();
+    await runtime.loadState();
 
     expect(runtime.stores[key.replace('paletta.', '')].getState()).toEqual(value.state);
   });
@@ -205,7 +205,7 @@ describe('stored state', () => {
     const { runtime } = await createTestRuntime();
     await AsyncStorage.setItem('paletta.followed', value);
 
-    await runtime.load();
+    await runtime.loadState();
 
     expect(runtime.stores.followed.getState().companies).toEqual([]);
     expect(runtime.stores.areas.getState().areas).toEqual([NAPLES]);
@@ -217,7 +217,7 @@ describe('stored state', () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('locked'));
 
-    await runtime.load();
+    await runtime.loadState();
 
     expect(runtime.stores.entitlement.getState().hasPurchase).toBe(true);
   });
@@ -227,7 +227,7 @@ describe('stored state', () => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
 
     runtime.stores.alertSettings.setState({ eveningTime: '19:00' });
-    await runtime.stores.alertSettings.flush();
+    await runtime.stores.alertSettings.flushWrites();
 
     expect(runtime.stores.session.getState().message).toMatch(/Couldn’t save/);
   });

@@ -16,13 +16,13 @@ export interface Runtime {
   services: Services;
   stores: Stores;
   /** Reads the stored state, once. */
-  load(): Promise<void>;
+  loadState(): Promise<void>;
   /** Reads the clock into the session store. */
-  tick(): RomeTime;
+  updateTime(): RomeTime;
   /** Loads, fetches, alerts and re-plans. Resolves to whether the transport list was fetched. */
-  sync(): Promise<boolean>;
+  runSync(): Promise<boolean>;
   /** Brings the evening alerts and the widget in line with the stores. */
-  replan(): Promise<void>;
+  replanAlertsAndWidget(): Promise<void>;
 }
 
 /** A step that fails is retried by the next sync, and must not stop the steps after it. */
@@ -34,32 +34,32 @@ export function createRuntime(services: Services): Runtime {
   const { api, clock, push, widget } = services;
   const stores = createStores(toRomeTime(clock.getTime()));
   const { session } = stores;
-  const enqueue = createQueue();
+  const enqueueTask = createQueue();
   const fetchStrikes = createListFetcher(stores.strikes, () => api.getStrikes());
   const fetchSchoolStrikes = createListFetcher(stores.schools, () =>
     api.getSchoolStrikes(addDays(session.getState().now.day, -1)),
   );
   let loading: Promise<void> | undefined;
 
-  function tick(): RomeTime {
+  function updateTime(): RomeTime {
     const now = toRomeTime(clock.getTime());
     session.setState({ now });
     return now;
   }
 
   async function readStoredState(): Promise<void> {
-    await Promise.all(listPersistedStores(stores).map((store) => store.load()));
+    await Promise.all(listPersistedStores(stores).map((store) => store.loadState()));
     await loadPurchase({ services, stores }).catch(logFailure('loadPurchase'));
     session.setState({ isLoaded: true });
   }
 
-  function load(): Promise<void> {
+  function loadState(): Promise<void> {
     return (loading ??= readStoredState());
   }
 
-  function replan(): Promise<void> {
-    return enqueue(async () => {
-      const now = tick();
+  function replanAlertsAndWidget(): Promise<void> {
+    return enqueueTask(async () => {
+      const now = updateTime();
       await scheduleEveningAlerts(push, stores, now).catch(logFailure('scheduleEveningAlerts'));
       await updateWidget(widget, stores, now).catch(logFailure('updateWidget'));
     });
@@ -72,9 +72,9 @@ export function createRuntime(services: Services): Runtime {
     return hasSucceeded;
   }
 
-  async function sync(): Promise<boolean> {
-    await load();
-    tick();
+  async function runSync(): Promise<boolean> {
+    await loadState();
+    updateTime();
     const [hasFetchedStrikes] = await Promise.all([
       countRequest(fetchStrikes),
       countRequest(fetchSchoolStrikes),
@@ -82,15 +82,15 @@ export function createRuntime(services: Services): Runtime {
     ]);
     if (hasFetchedStrikes) {
       recordSeenCompanies(stores);
-      await enqueue(() => sendChangeAlerts(services, stores, tick())).catch(
+      await enqueueTask(() => sendChangeAlerts(services, stores, updateTime())).catch(
         logFailure('sendChangeAlerts'),
       );
     }
-    await replan();
+    await replanAlertsAndWidget();
     // The system can suspend a background task as soon as it resolves.
-    await Promise.all(listPersistedStores(stores).map((store) => store.flush()));
+    await Promise.all(listPersistedStores(stores).map((store) => store.flushWrites()));
     return hasFetchedStrikes;
   }
 
-  return { services, stores, load, tick, sync, replan };
+  return { services, stores, loadState, updateTime, runSync, replanAlertsAndWidget };
 }

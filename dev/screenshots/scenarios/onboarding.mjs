@@ -1,4 +1,4 @@
-const search = (text) => (page) => page.getByLabel('Search a region or city').fill(text);
+const enterQuery = (text) => (page) => page.getByLabel('Search a region or city').fill(text);
 
 export default [
   { name: 'onboarding-welcome', path: '/welcome' },
@@ -7,8 +7,8 @@ export default [
     path: '/onboarding',
     steps: (page) => page.getByRole('radio', { name: 'Campania' }).click(),
   },
-  { name: 'onboarding-region-search', path: '/onboarding', steps: search('mil') },
-  { name: 'onboarding-region-no-match', path: '/onboarding', steps: search('Paris') },
+  { name: 'onboarding-region-search', path: '/onboarding', steps: enterQuery('mil') },
+  { name: 'onboarding-region-no-match', path: '/onboarding', steps: enterQuery('Paris') },
   { name: 'onboarding-province', path: '/onboarding/province?region=campania' },
   { name: 'onboarding-sectors', path: '/onboarding/sectors?region=campania&province=NA' },
 ];

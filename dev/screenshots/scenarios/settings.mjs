@@ -12,7 +12,7 @@ const expired = buildStorage(areas, { entitlement: EXPIRED_TRIAL });
 const following = buildStorage(undefined, {
   followed: { companies: [{ name: 'ANM', region: 'campania', province: null }] },
 });
-const search = (text) => (page) => page.getByLabel('Search a company or city').fill(text);
+const enterQuery = (text) => (page) => page.getByLabel('Search a company or city').fill(text);
 
 export default [
   { name: 'settings', path: '/settings', storage: naples, isFullLength: true },
@@ -35,7 +35,7 @@ export default [
     steps: pressButton('Region'),
   },
   { name: 'companies', path: '/companies', storage: following },
-  { name: 'companies-search', path: '/companies', storage: following, steps: search('atm') },
-  { name: 'companies-no-match', path: '/companies', storage: naples, steps: search('zzz') },
+  { name: 'companies-search', path: '/companies', storage: following, steps: enterQuery('atm') },
+  { name: 'companies-no-match', path: '/companies', storage: naples, steps: enterQuery('zzz') },
   { name: 'not-found', path: '/no-such-page', storage: naples },
 ];

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { chromium } from 'playwright-core';
 
+import { OFFLINE_EXPO_ENV } from './expo.mjs';
 import { startHttpServer } from './http.mjs';
 import { ScriptError } from './lifecycle.mjs';
 import { DEV_DIRECTORY, EXPO_PATH } from './paths.mjs';
@@ -21,8 +22,7 @@ export const PHONES = {
 
 export function exportPreview(exportDirectory) {
   const args = ['export', '--platform=web', '--no-minify', `--output-dir=${exportDirectory}`];
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
-  return runProcess(EXPO_PATH, args, { cwd: DEV_DIRECTORY, env });
+  return runProcess(EXPO_PATH, args, { cwd: DEV_DIRECTORY, env: OFFLINE_EXPO_ENV });
 }
 
 /** Serves the exported files, and index.html for every route. Resolves to the server's URL. */

@@ -15,13 +15,13 @@ const taskManager = Object.assign(getNativeModule('ExpoTaskManager'), {
 });
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
-const sync = jest.fn();
+const runSync = jest.fn();
 
 // defineTask warns when it is called after module scope.
-registerBackgroundSync({ sync });
+registerBackgroundSync({ runSync });
 
 it('registers the task with an interval of 6 hours, in minutes', async () => {
-  registerBackgroundSync({ sync });
+  registerBackgroundSync({ runSync });
   await flushPromises();
 
   expect(backgroundTask.registerTaskAsync).toHaveBeenCalledWith('paletta.sync', {
@@ -33,7 +33,7 @@ it.each([
   [true, BackgroundTaskResult.Success],
   [false, BackgroundTaskResult.Failed],
 ])('reports a sync that resolves to %s as result %s', async (isSuccess, result) => {
-  sync.mockResolvedValueOnce(isSuccess);
+  runSync.mockResolvedValueOnce(isSuccess);
 
   taskManager.emit(taskManager.EVENT_NAME, {
     executionInfo: { eventId: 'event-1', taskName: 'paletta.sync' },
@@ -51,7 +51,7 @@ it('logs a failed registration instead of rejecting', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   backgroundTask.registerTaskAsync.mockRejectedValueOnce(error);
 
-  registerBackgroundSync({ sync });
+  registerBackgroundSync({ runSync });
   await flushPromises();
 
   expect(consoleError).toHaveBeenCalledWith(expect.stringContaining('paletta.sync'), error);

@@ -12,7 +12,7 @@ import {
 
 import { planChangeAlerts } from './changeAlerts';
 
-function plan(strikes, changes) {
+function planAlerts(strikes, changes) {
   return planChangeAlerts(
     strikes.map(parseStrike),
     { cursor: 1, new: [], updated: [], cancelled: [], removed: [], ...changes },
@@ -29,31 +29,31 @@ it.each([
   ['cancelled', 'cancelled', 'Strike called off in Naples'],
   ['removed', 'removed', 'Strike likely called off in Naples'],
 ])('announces a %s strike', (kind, status, title) => {
-  expect(plan([buildChanged({ status })], { [kind]: ['changed'] })).toMatchObject([
+  expect(planAlerts([buildChanged({ status })], { [kind]: ['changed'] })).toMatchObject([
     { title, path: '/strike/changed' },
   ]);
 });
 
 it('ignores a strike in another area', () => {
-  expect(plan([buildChanged(ATM_MILAN)], { new: ['changed'] })).toEqual([]);
+  expect(planAlerts([buildChanged(ATM_MILAN)], { new: ['changed'] })).toEqual([]);
 });
 
 it('ignores a strike that has already ended', () => {
-  expect(plan([buildBusStrike(TODAY, { id: 'changed' })], { new: ['changed'] })).toEqual([]);
+  expect(planAlerts([buildBusStrike(TODAY, { id: 'changed' })], { new: ['changed'] })).toEqual([]);
 });
 
 it('does not say called off while the same company still strikes that day', () => {
   const strikes = [buildChanged({ status: 'cancelled' }), buildBusStrike()];
-  expect(plan(strikes, { cancelled: ['changed'] })).toEqual([]);
+  expect(planAlerts(strikes, { cancelled: ['changed'] })).toEqual([]);
 });
 
 it('does not announce another union joining a known strike', () => {
-  expect(plan([buildChanged(), buildBusStrike()], { new: ['changed'] })).toEqual([]);
+  expect(planAlerts([buildChanged(), buildBusStrike()], { new: ['changed'] })).toEqual([]);
 });
 
 it('announces a second notice that lengthens a known strike', () => {
   const allDay = buildChanged({ sectorHours: [buildWholeDayWindow('bus_metro', TOMORROW)] });
-  expect(plan([allDay, buildBusStrike()], { new: ['changed'] })).toHaveLength(1);
+  expect(planAlerts([allDay, buildBusStrike()], { new: ['changed'] })).toHaveLength(1);
 });
 
 describe('several changes', () => {
@@ -62,11 +62,11 @@ describe('several changes', () => {
   );
 
   it('sends three separately', () => {
-    expect(plan(strikes, { new: ['20', '21', '22'] })).toHaveLength(3);
+    expect(planAlerts(strikes, { new: ['20', '21', '22'] })).toHaveLength(3);
   });
 
   it('summarizes four', () => {
-    expect(plan(strikes, { new: ['20', '21', '22'], updated: ['23'] })).toMatchObject([
+    expect(planAlerts(strikes, { new: ['20', '21', '22'], updated: ['23'] })).toMatchObject([
       {
         title: '4 strike updates for Naples',
         body: '3 new and 1 with changed hours. Open the board to see them.',

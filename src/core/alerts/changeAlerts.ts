@@ -2,7 +2,7 @@ import type { Changes } from '@/core/api/schemas';
 import { formatEntryLine } from '@/core/copy/entries';
 import { joinPlaceNames } from '@/core/geography';
 import type { AlertPayload } from '@/core/services/types';
-import { getStrikePath, type Strike } from '@/core/strikes/strike';
+import { getStrikePath, isSameStoppage, isStanding, type Strike } from '@/core/strikes/strike';
 import { groupBy } from '@/lib/collections';
 import type { RomeTime } from '@/lib/romeTime';
 import { joinWords } from '@/lib/text';
@@ -32,18 +32,6 @@ interface Change {
   entry: AlertEntry;
 }
 
-/** Whether two notices stop the same company in the same place on the same day. */
-function isSameStoppage(first: Strike, second: Strike): boolean {
-  return (
-    first.sector === second.sector &&
-    first.company === second.company &&
-    first.region === second.region &&
-    first.province === second.province &&
-    first.startDate <= second.endDate &&
-    second.startDate <= first.endDate
-  );
-}
-
 function containsWindows(outer: Strike, inner: Strike): boolean {
   return inner.windows.every(({ sector, startMs, endMs }) =>
     outer.windows.some(
@@ -55,9 +43,7 @@ function containsWindows(outer: Strike, inner: Strike): boolean {
 /** Selects the changed strikes of one kind that tell the user something new. */
 function selectStrikes(strikes: readonly Strike[], kind: ChangeKind, ids: string[]): Strike[] {
   const changed = strikes.filter((strike) => ids.includes(strike.id));
-  const others = strikes.filter(
-    (strike) => strike.status === 'active' && strike.windows.length > 0 && !ids.includes(strike.id),
-  );
+  const others = strikes.filter((strike) => isStanding(strike) && !ids.includes(strike.id));
   return changed.filter((strike) => {
     const sameStoppages = others.filter((other) => isSameStoppage(strike, other));
     switch (kind) {

@@ -16,7 +16,7 @@ import {
 
 import { planEveningAlerts } from './eveningAlerts';
 
-function plan(strikes, options = {}) {
+function planAlerts(strikes, options = {}) {
   return planEveningAlerts(strikes.map(parseStrike), {
     areas: [NAPLES],
     followed: [],
@@ -31,7 +31,7 @@ function plan(strikes, options = {}) {
 const listAlertDays = (alerts) => alerts.map(({ day }) => day);
 
 it('says who strikes, when, and what still runs', () => {
-  expect(plan([buildBusStrike(TOMORROW, { id: 'anm' })])[0].payload).toMatchObject({
+  expect(planAlerts([buildBusStrike(TOMORROW, { id: 'anm' })])[0].payload).toMatchObject({
     title: 'Strike tomorrow in Naples',
     body: 'ANM (bus and metro). 11:00–15:00. Usually runs 05:30–08:30, 17:00–20:00.',
     path: '/strike/anm',
@@ -39,28 +39,28 @@ it('says who strikes, when, and what still runs', () => {
 });
 
 it('announces an overnight strike before each of its days', () => {
-  expect(listAlertDays(plan([buildRailStrike()]))).toEqual(['2027-01-18', '2027-01-19']);
+  expect(listAlertDays(planAlerts([buildRailStrike()]))).toEqual(['2027-01-18', '2027-01-19']);
 });
 
 it('announces only the first three days of a long strike', () => {
   const strike = buildStrike([buildWindow('ferry', '2027-01-18', '2027-01-23')]);
-  expect(listAlertDays(plan([strike]))).toEqual(['2027-01-17', '2027-01-18', '2027-01-19']);
+  expect(listAlertDays(planAlerts([strike]))).toEqual(['2027-01-17', '2027-01-18', '2027-01-19']);
 });
 
 it('plans one alert for duplicate notices', () => {
-  expect(plan([buildBusStrike(), buildBusStrike()])).toHaveLength(1);
+  expect(planAlerts([buildBusStrike(), buildBusStrike()])).toHaveLength(1);
 });
 
 it('plans one alert for a strike in two areas, naming both', () => {
   const strike = buildBusStrike(TOMORROW, { scope: 'national' });
-  expect(plan([strike], { areas: [NAPLES, MILAN] })).toMatchObject([
+  expect(planAlerts([strike], { areas: [NAPLES, MILAN] })).toMatchObject([
     { payload: { title: 'Strike tomorrow in Naples and Milan' } },
   ]);
 });
 
 it('covers every area', () => {
   const strikes = [buildBusStrike(), buildBusStrike(TOMORROW, ATM_MILAN)];
-  expect(plan(strikes, { areas: [NAPLES, MILAN] })).toHaveLength(2);
+  expect(planAlerts(strikes, { areas: [NAPLES, MILAN] })).toHaveLength(2);
 });
 
 it.each([
@@ -72,17 +72,17 @@ it.each([
     { followed: [{ name: 'EAV', region: 'campania', province: null }] },
   ],
 ])('plans no alert when %s', (_name, options) => {
-  expect(plan([buildBusStrike()], options)).toEqual([]);
+  expect(planAlerts([buildBusStrike()], options)).toEqual([]);
 });
 
 it('plans no alert for a cancelled strike', () => {
-  expect(plan([buildBusStrike(TOMORROW, { status: 'cancelled' })])).toEqual([]);
+  expect(planAlerts([buildBusStrike(TOMORROW, { status: 'cancelled' })])).toEqual([]);
 });
 
 it('keeps the nearest 60 alerts', () => {
   const strikes = Array.from({ length: 70 }, (_, index) =>
     buildBusStrike(addDays(TODAY, 70 - index)),
   );
-  const days = listAlertDays(plan(strikes));
+  const days = listAlertDays(planAlerts(strikes));
   expect([days.length, days[0], days.at(-1)]).toEqual([60, TODAY, addDays(TODAY, 59)]);
 });

@@ -21,7 +21,7 @@ import { OPERATORS } from './operators';
 import { getTimeline } from './timeline';
 
 const getEntry = (strike, area) => getAreaEntries([parseStrike(strike)], area, [])[0];
-const summarize = (strike, area, day = TOMORROW) =>
+const getSummaryLines = (strike, area, day = TOMORROW) =>
   summarizeGuarantees(getEntry(strike, area), day, [area]);
 const buildNationalStrike = (sector, day = TOMORROW, fields = {}) =>
   buildStrike([buildWholeDayWindow(sector, day)], fields);
@@ -40,21 +40,21 @@ it.each([
   ['Easter Monday', '2027-03-29', '07:00–10:00'],
   ['Republic Day', '2027-06-02', '07:00–10:00'],
 ])('gives regional trains the bands of %s', (_name, day, morningBand) => {
-  expect(summarize(buildNationalStrike('train', day), ROME, day)).toEqual([
+  expect(getSummaryLines(buildNationalStrike('train', day), ROME, day)).toEqual([
     `Regional trains guaranteed ${morningBand}, 18:00–21:00`,
   ]);
 });
 
 it('gives flights their protected bands', () => {
-  expect(summarize(buildNationalStrike('flight'), ROME)).toEqual([
+  expect(getSummaryLines(buildNationalStrike('flight'), ROME)).toEqual([
     'Protected 07:00–10:00, 18:00–21:00',
   ]);
 });
 
 it('gives an Italo strike no regional bands', () => {
-  expect(summarize(buildNationalStrike('train', TOMORROW, { company: 'Italo' }), ROME)).toEqual([
-    'Only the trains on Italo’s list are guaranteed',
-  ]);
+  expect(
+    getSummaryLines(buildNationalStrike('train', TOMORROW, { company: 'Italo' }), ROME),
+  ).toEqual(['Only the trains on Italo’s list are guaranteed']);
 });
 
 describe('local operators', () => {
@@ -64,18 +64,18 @@ describe('local operators', () => {
     [buildArea('sicilia', 'TP'), 'Guaranteed hours: ask your operator'],
   ])('matches ATM by place: $province', (area, expected) => {
     const strike = buildBusStrike(TOMORROW, { ...ATM_MILAN, ...area, id: 'atm' });
-    expect(summarize(strike, area)).toEqual([expected]);
+    expect(getSummaryLines(strike, area)).toEqual([expected]);
   });
 
   it('gives a national strike the bands of the area’s operator', () => {
-    expect(summarize(buildNationalStrike('bus_metro'), MILAN)).toEqual([
+    expect(getSummaryLines(buildNationalStrike('bus_metro'), MILAN)).toEqual([
       'ATM usually runs until 08:45 and 15:00–18:00',
     ]);
   });
 
   it('gives a local railway its company’s bands, not the national rail rule', () => {
     const fields = { sector: 'bus_metro', company: 'EAV', scope: 'local', region: 'campania' };
-    expect(summarize(buildNationalStrike('train', TOMORROW, fields), NAPLES)).toEqual([
+    expect(getSummaryLines(buildNationalStrike('train', TOMORROW, fields), NAPLES)).toEqual([
       'Usually runs 05:30–08:30, 16:30–19:30',
     ]);
   });
@@ -83,7 +83,7 @@ describe('local operators', () => {
   it('uses the summer bands of an operator that has them', () => {
     const modena = { company: 'SETA', region: 'emilia-romagna', province: 'MO' };
     const strike = buildBusStrike('2027-07-09', modena);
-    expect(summarize(strike, buildArea('emilia-romagna'), '2027-07-09')).toEqual([
+    expect(getSummaryLines(strike, buildArea('emilia-romagna'), '2027-07-09')).toEqual([
       'Usually runs 06:30–08:30, 16:30–20:30',
     ]);
   });

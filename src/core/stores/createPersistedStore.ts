@@ -8,9 +8,9 @@ export const STORAGE_VERSION = 1;
 
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Reads the stored state. A missing or invalid one leaves the initial state. */
-  load(): Promise<void>;
+  loadState(): Promise<void>;
   /** Resolves when the latest write has finished. */
-  flush(): Promise<void>;
+  flushWrites(): Promise<void>;
 }
 
 export function createPersistedStore<State extends object>(
@@ -33,5 +33,9 @@ export function createPersistedStore<State extends object>(
       merge: (stored, current) => schema.safeParse(stored).data ?? current,
     }),
   );
-  return { ...store, load: async () => store.persist.rehydrate(), flush: () => lastWrite };
+  return {
+    ...store,
+    loadState: async () => store.persist.rehydrate(),
+    flushWrites: () => lastWrite,
+  };
 }

@@ -39,7 +39,7 @@ export function createStores(now: RomeTime) {
     message: null,
   }));
 
-  function persist<State extends object>(
+  function defineStore<State extends object>(
     name: string,
     schema: z.ZodType<State>,
     initialState: NoInfer<State>,
@@ -51,28 +51,28 @@ export function createStores(now: RomeTime) {
   const emptyCache = { list: null, hasRequestFailed: false };
   return {
     session,
-    areas: persist('areas', areasSchema, { areas: [], primaryId: null, selectedId: null }),
-    followed: persist('followed', companiesSchema, { companies: [] }),
-    seenCompanies: persist('seenCompanies', companiesSchema, { companies: [] }),
-    alertSettings: persist('alertSettings', alertSettingsSchema, {
+    areas: defineStore('areas', areasSchema, { areas: [], primaryId: null, selectedId: null }),
+    followed: defineStore('followed', companiesSchema, { companies: [] }),
+    seenCompanies: defineStore('seenCompanies', companiesSchema, { companies: [] }),
+    alertSettings: defineStore('alertSettings', alertSettingsSchema, {
       isEveningEnabled: false,
       eveningTime: '20:00',
       isChangesEnabled: false,
       sectors: SELECTABLE_SECTORS.filter((sector) => sector !== 'freight'),
     }),
-    changeLog: persist('changeLog', changeLogSchema, {
+    changeLog: defineStore('changeLog', changeLogSchema, {
       cursor: null,
       areaKeys: [],
       sentAlertIds: [],
     }),
-    entitlement: persist('entitlement', entitlementSchema, {
+    entitlement: defineStore('entitlement', entitlementSchema, {
       trialStartMs: null,
       hasPurchase: false,
     }),
-    meta: persist('meta', metaSchema, { firstOpenDay: null }),
-    trip: persist('trip', tripSchema, { trip: null }),
-    strikes: persist('strikes', createCachedListSchema(strikeListSchema), emptyCache),
-    schools: persist('schools', createCachedListSchema(schoolStrikeListSchema), emptyCache),
+    meta: defineStore('meta', metaSchema, { firstOpenDay: null }),
+    trip: defineStore('trip', tripSchema, { trip: null }),
+    strikes: defineStore('strikes', createCachedListSchema(strikeListSchema), emptyCache),
+    schools: defineStore('schools', createCachedListSchema(schoolStrikeListSchema), emptyCache),
   };
 }
 

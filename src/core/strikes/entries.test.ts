@@ -11,16 +11,17 @@ import {
 
 import { parseStrike } from './strike';
 
-const group = (strikes) => getAreaEntries(strikes.map(parseStrike), buildArea(ALL_ITALY), []);
+const groupStrikes = (strikes) =>
+  getAreaEntries(strikes.map(parseStrike), buildArea(ALL_ITALY), []);
 const buildFlightStrike = (company) =>
   buildStrike([buildWholeDayWindow('flight', TOMORROW)], { company });
 
 it('groups notices with the same day, sector, status and company', () => {
-  expect(group([buildBusStrike(), buildBusStrike()])).toMatchObject([{ notices: [{}, {}] }]);
+  expect(groupStrikes([buildBusStrike(), buildBusStrike()])).toMatchObject([{ notices: [{}, {}] }]);
 });
 
 it('groups the flight strikes of one day whatever their companies', () => {
-  expect(group([buildFlightStrike('ENAV'), buildFlightStrike('easyJet')])).toHaveLength(1);
+  expect(groupStrikes([buildFlightStrike('ENAV'), buildFlightStrike('easyJet')])).toHaveLength(1);
 });
 
 it.each([
@@ -29,10 +30,10 @@ it.each([
   ['companies', buildBusStrike(TOMORROW, { ...ATM_MILAN, company: 'NET' })],
   ['operators of one name', buildBusStrike(TOMORROW, { company: 'ATM', region: 'sicilia' })],
 ])('separates notices with different %s', (_name, other) => {
-  expect(group([buildBusStrike(TOMORROW, ATM_MILAN), other])).toHaveLength(2);
+  expect(groupStrikes([buildBusStrike(TOMORROW, ATM_MILAN), other])).toHaveLength(2);
 });
 
 it('orders entries by day, then by sector', () => {
   const strikes = [buildBusStrike('2027-01-20'), buildFlightStrike('ENAV'), buildBusStrike()];
-  expect(group(strikes).map(({ id }) => id)).toEqual(strikes.map(({ id }) => id).reverse());
+  expect(groupStrikes(strikes).map(({ id }) => id)).toEqual(strikes.map(({ id }) => id).reverse());
 });

@@ -11,7 +11,7 @@ import {
 import { matchStrike } from './matching';
 import { parseStrike } from './strike';
 
-function match(strike, area) {
+function matchArea(strike, area) {
   return matchStrike(parseStrike(strike), { places: [area], sectors: area.sectors });
 }
 
@@ -41,43 +41,43 @@ describe('geography', () => {
     ],
     ['a local strike, in a second affected province', twoProvinces, buildArea('campania', 'SA')],
   ])('matches %s', (_name, strike, area) => {
-    expect(match(strike, area)).not.toBeNull();
+    expect(matchArea(strike, area)).not.toBeNull();
   });
 
   it.each([
     ['a regional strike, in another region', regional, buildArea('lazio')],
     ['a local strike, in another province', local, buildArea('campania', 'SA')],
   ])('does not match %s', (_name, strike, area) => {
-    expect(match(strike, area)).toBeNull();
+    expect(matchArea(strike, area)).toBeNull();
   });
 });
 
 describe('sectors', () => {
   it('does not match a strike in an unselected sector', () => {
-    expect(match(buildBusStrike(), buildArea('campania', null, ['train']))).toBeNull();
+    expect(matchArea(buildBusStrike(), buildArea('campania', null, ['train']))).toBeNull();
   });
 
   it('gives a trains-only area the train window of a general strike', () => {
-    const notice = match(buildGeneralStrike(), buildArea('lazio', null, ['train']));
+    const notice = matchArea(buildGeneralStrike(), buildArea('lazio', null, ['train']));
     expect(listSectors(notice)).toEqual(['train']);
   });
 
   it('gives every window of a general strike to an area with the general sector', () => {
-    const notice = match(buildGeneralStrike(), buildArea('lazio', null, ['general']));
+    const notice = matchArea(buildGeneralStrike(), buildArea('lazio', null, ['general']));
     expect(listSectors(notice)).toEqual(['train', 'bus_metro', 'flight']);
   });
 
   it('lists a support-staff strike by geography alone', () => {
     const strike = buildStrike([], { sector: 'other' });
-    expect(match(strike, buildArea('lazio', null, ['ferry']))).toMatchObject({ windows: [] });
+    expect(matchArea(strike, buildArea('lazio', null, ['ferry']))).toMatchObject({ windows: [] });
   });
 
   it('counts a local-railway window in a region that it names', () => {
-    const notice = match(buildRailStrike(), buildArea('campania', null, ['bus_metro']));
+    const notice = matchArea(buildRailStrike(), buildArea('campania', null, ['bus_metro']));
     expect(listSectors(notice)).toEqual(['bus_metro']);
   });
 
   it('ignores a local-railway window in other regions', () => {
-    expect(match(buildRailStrike(), buildArea('lazio', null, ['bus_metro']))).toBeNull();
+    expect(matchArea(buildRailStrike(), buildArea('lazio', null, ['bus_metro']))).toBeNull();
   });
 });

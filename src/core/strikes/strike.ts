@@ -33,6 +33,23 @@ export function getStrikes(list: StrikeList | null): readonly Strike[] {
   return strikes;
 }
 
+/** Whether the strike is active and stops something. */
+export function isStanding({ status, windows }: Strike): boolean {
+  return status === 'active' && windows.length > 0;
+}
+
+/** Whether two notices stop the same company in the same place on the same day. */
+export function isSameStoppage(first: Strike, second: Strike): boolean {
+  return (
+    first.sector === second.sector &&
+    first.company === second.company &&
+    first.region === second.region &&
+    first.province === second.province &&
+    first.startDate <= second.endDate &&
+    second.startDate <= first.endDate
+  );
+}
+
 export function getStrikePath(id: string): `/strike/${string}` {
   return `/strike/${encodeURIComponent(id)}`;
 }

@@ -1,6 +1,6 @@
 import { buildBusStrike } from '@dev/fixtures/builders';
 import { ALL_ALERTS, EXPIRED_TRIAL, TRIAL } from '@dev/testing/createTestRuntime';
-import { press, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
+import { pressControl, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
 
 function renderAlerts(stored, pushFields = {}) {
   return renderApp({
@@ -13,15 +13,15 @@ function renderAlerts(stored, pushFields = {}) {
 
 it('asks for the permission when an alert is turned on', async () => {
   const { services } = await renderAlerts();
-  await press(/^New and called off/, 'switch');
+  await pressControl(/^New and called off/, 'switch');
   expect(services.push.permission).toBe('granted');
 });
 
 it('offers the system’s settings after a refusal', async () => {
   const { services } = await renderAlerts({}, { promptAnswer: 'denied' });
 
-  await press(/^Evening before/, 'switch');
-  await press('Open settings');
+  await pressControl(/^Evening before/, 'switch');
+  await pressControl('Open settings');
 
   expect(services.push.openSettingsCount).toBe(1);
 });
@@ -45,7 +45,7 @@ it('re-plans when a sector is turned off', async () => {
   const { services } = await renderAlerts({ alertSettings: ALL_ALERTS });
   expect(services.push.scheduled).toHaveLength(1);
 
-  await press('Bus and metro', 'checkbox');
+  await pressControl('Bus and metro', 'checkbox');
 
   expect(services.push.scheduled).toEqual([]);
 });

@@ -6,7 +6,7 @@ import type { PermissionStatus } from '@/core/services/types';
 
 /** Follows the permission, which the user can change in the system's settings at any time. */
 export function useNotificationPermission() {
-  const { services, replan } = useRuntime();
+  const { services, replanAlertsAndWidget } = useRuntime();
   const [permission, setPermission] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
@@ -21,7 +21,7 @@ export function useNotificationPermission() {
   async function requestPermission(): Promise<void> {
     setPermission(await services.push.register());
     // iOS refuses to schedule before the permission is granted.
-    await replan();
+    await replanAlertsAndWidget();
   }
 
   return { permission, requestPermission };

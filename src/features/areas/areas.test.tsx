@@ -1,16 +1,16 @@
 import { MILAN, NAPLES } from '@dev/fixtures/builders';
 import { EXPIRED_TRIAL, TRIAL } from '@dev/testing/createTestRuntime';
-import { press, renderApp, screen } from '@dev/testing/renderApp';
+import { pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 const twoAreas = { path: '/areas', areas: [NAPLES, MILAN], stored: { entitlement: TRIAL } };
 
 it('adds an area in the trial', async () => {
   await renderApp({ path: '/areas', stored: { entitlement: TRIAL } });
 
-  await press('Add an area');
-  await press(/^Choose a region/);
-  await press('Veneto', 'radio');
-  await press('Save');
+  await pressControl('Add an area');
+  await pressControl(/^Choose a region/);
+  await pressControl('Veneto', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /^Veneto, All provinces/ })).toBeVisible();
 });
@@ -18,10 +18,10 @@ it('adds an area in the trial', async () => {
 it('lets a free user change the only area', async () => {
   await renderApp({ path: '/areas' });
 
-  await press(/^Naples, Primary/);
-  await press('Naples, Province');
-  await press('Salerno', 'radio');
-  await press('Save');
+  await pressControl(/^Naples, Primary/);
+  await pressControl('Naples, Province');
+  await pressControl('Salerno', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /^Salerno, Primary/ })).toBeVisible();
 });
@@ -29,9 +29,9 @@ it('lets a free user change the only area', async () => {
 it('makes another area primary', async () => {
   await renderApp(twoAreas);
 
-  await press(/^Milan/);
-  await press(/^Make primary/, 'switch');
-  await press('Save');
+  await pressControl(/^Milan/);
+  await pressControl(/^Make primary/, 'switch');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /^Milan, Primary/ })).toBeVisible();
 });
@@ -39,9 +39,9 @@ it('makes another area primary', async () => {
 it('deletes an area after confirmation', async () => {
   const { runtime } = await renderApp(twoAreas);
 
-  await press(/^Milan/);
-  await press('Delete area');
-  await press('Delete');
+  await pressControl(/^Milan/);
+  await pressControl('Delete area');
+  await pressControl('Delete');
 
   expect(runtime.stores.areas.getState().areas).toEqual([NAPLES]);
 });

@@ -19,7 +19,7 @@ import {
   flushUpdates,
   getFlapText,
   getSharedText,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   returnToForeground,
@@ -68,7 +68,7 @@ describe('data', () => {
   it.each([
     ['pull to refresh', pullToRefresh],
     ['return to the foreground', returnToForeground],
-    ['Retry', () => press('Retry')],
+    ['Retry', () => pressControl('Retry')],
     ['reconnect', () => setConnected(false).then(() => setConnected(true))],
   ])('refreshes on %s', async (_name, triggerRefresh) => {
     const { backend } = await renderApp({ fault: 'offline' });
@@ -159,7 +159,7 @@ describe('content', () => {
 
   it('links to the official list', async () => {
     await renderApp();
-    await press('Open the official list', 'link');
+    await pressControl('Open the official list', 'link');
     expect(openBrowserAsync).toHaveBeenCalledWith('https://scioperi.mit.gov.it/scioperi');
   });
 
@@ -170,8 +170,8 @@ describe('content', () => {
       strikes: [buildBusStrike()],
     });
 
-    await press(/^Milan, Lombardy/);
-    await press(/^Naples/, 'radio');
+    await pressControl(/^Milan, Lombardy/);
+    await pressControl(/^Naples/, 'radio');
 
     expect(getFlapText('Tomorrow')).toBe('STRIKE');
   });
@@ -207,7 +207,7 @@ describe('followed companies', () => {
 
   it('shows the hidden strikes on request', async () => {
     await renderApp(options);
-    await press('Show');
+    await pressControl('Show');
     expect(getFlapText('Tomorrow')).toBe('STRIKE');
   });
 });

@@ -20,7 +20,7 @@ import { formatBoardShareText } from './boardText';
 import { deriveBoard } from './deriveBoard';
 
 function AreaBoard({ area }: { area: Area }) {
-  const { stores, sync, tick } = useRuntime();
+  const { stores, runSync, updateTime } = useRuntime();
   const colors = useColors();
   const shareText = useShareText();
   const today = useToday();
@@ -38,7 +38,7 @@ function AreaBoard({ area }: { area: Area }) {
 
   async function refreshLists(): Promise<void> {
     setIsRefreshing(true);
-    await sync();
+    await runSync();
     setIsRefreshing(false);
   }
 
@@ -48,7 +48,7 @@ function AreaBoard({ area }: { area: Area }) {
       <RoundButton
         icon="export-variant"
         label="Share the list"
-        onPress={() => shareText(formatBoardShareText(board, context, tick()))}
+        onPress={() => shareText(formatBoardShareText(board, context, updateTime()))}
       />
     </View>
   );

@@ -1,19 +1,25 @@
 import { buildBusStrike, TOMORROW } from '@dev/fixtures/builders';
-import { enterText, press, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  returnToForeground,
+  screen,
+} from '@dev/testing/renderApp';
 
-const search = (query) => enterText('Search a company or city', query);
+const enterQuery = (query) => enterText('Search a company or city', query);
 const listRowLabels = () =>
   screen.getAllByRole('switch').map(({ props }) => props.accessibilityLabel);
 
 it('finds a bundled operator regardless of case and accents', async () => {
   await renderApp({ path: '/companies' });
-  await search('BRESCIA MOBILITA');
+  await enterQuery('BRESCIA MOBILITA');
   expect(listRowLabels()).toEqual(['Brescia Mobilità, Brescia · Lombardy']);
 });
 
 it('lists a company once when it is both bundled and seen', async () => {
   await renderApp({ path: '/companies', strikes: [buildBusStrike()] });
-  await search('anm');
+  await enterQuery('anm');
   expect(listRowLabels()).toEqual(['ANM, Naples · Campania']);
 });
 
@@ -23,7 +29,7 @@ it('remembers a company after its strike has left the list', async () => {
   backend.strikes = [];
 
   await returnToForeground();
-  await search('sita');
+  await enterQuery('sita');
 
   expect(listRowLabels()).toEqual(['Sita Sud, Campania']);
 });
@@ -31,8 +37,8 @@ it('remembers a company after its strike has left the list', async () => {
 it('follows one of two operators with the same name', async () => {
   await renderApp({ path: '/companies' });
 
-  await search('atm');
-  await press(/^ATM, Milan/, 'switch');
+  await enterQuery('atm');
+  await pressControl(/^ATM, Milan/, 'switch');
 
   expect(screen.getByRole('switch', { name: /^ATM, Milan/ })).toBeChecked();
   expect(screen.getByRole('switch', { name: /^ATM, Messina/ })).not.toBeChecked();

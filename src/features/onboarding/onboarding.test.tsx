@@ -1,4 +1,4 @@
-import { enterText, press, renderApp, screen } from '@dev/testing/renderApp';
+import { enterText, pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 const renderStep = (path) => renderApp({ areas: [], path });
 
@@ -6,9 +6,9 @@ it('saves the province of a city found by its Italian name', async () => {
   const { runtime } = await renderStep('/onboarding');
 
   await enterText('Search a region or city', 'napoli');
-  await press('Naples, Campania', 'radio');
-  await press('Continue');
-  await press('Show my board');
+  await pressControl('Naples, Campania', 'radio');
+  await pressControl('Continue');
+  await pressControl('Show my board');
 
   expect(runtime.stores.areas.getState().areas).toMatchObject([
     { region: 'campania', province: 'NA' },
@@ -18,8 +18,8 @@ it('saves the province of a city found by its Italian name', async () => {
 it('skips the province for All Italy', async () => {
   const { getPathname } = await renderStep('/onboarding');
 
-  await press('All Italy', 'radio');
-  await press('Continue');
+  await pressControl('All Italy', 'radio');
+  await pressControl('Continue');
 
   expect(getPathname()).toBe('/onboarding/sectors');
 });
@@ -27,8 +27,8 @@ it('skips the province for All Italy', async () => {
 it('saves the sectors that stay selected', async () => {
   const { runtime } = await renderStep('/onboarding/sectors?region=lazio');
 
-  await press(/^Freight/, 'checkbox');
-  await press('Show my board');
+  await pressControl(/^Freight/, 'checkbox');
+  await pressControl('Show my board');
 
   expect(runtime.stores.areas.getState().areas[0].sectors).not.toContain('freight');
 });

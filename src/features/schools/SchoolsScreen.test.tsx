@@ -1,5 +1,5 @@
 import { buildSchoolStrike, TOMORROW } from '@dev/fixtures/builders';
-import { getFlapText, press, renderApp, screen } from '@dev/testing/renderApp';
+import { getFlapText, pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 it('opens every notice of a date from one row', async () => {
   const schoolStrikes = ['Primo', 'Secondo'].map((noteIt) =>
@@ -7,7 +7,7 @@ it('opens every notice of a date from one row', async () => {
   );
   await renderApp({ path: '/schools', schoolStrikes });
 
-  await press('Fri 15 Jan, Classes at risk, 2 notices');
+  await pressControl('Fri 15 Jan, Classes at risk, 2 notices');
 
   expect(screen.getAllByText(/^(Primo|Secondo)$/)).toHaveLength(2);
 });

@@ -1,12 +1,12 @@
 import { PURCHASE_TOKEN_KEY } from '@/core/purchases';
 import { buildBusStrike, NAPLES } from '@dev/fixtures/builders';
 import { ALL_ALERTS, TRIAL } from '@dev/testing/createTestRuntime';
-import { press, renderApp, screen } from '@dev/testing/renderApp';
+import { pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 async function resetApp(options) {
   const app = await renderApp({ path: '/settings', ...options });
-  await press('Reset the app');
-  await press('Reset');
+  await pressControl('Reset the app');
+  await pressControl('Reset');
   return app;
 }
 
@@ -36,7 +36,7 @@ it('cancels the pending alerts in a reset', async () => {
 
 it('erases nothing when the reset is cancelled', async () => {
   const { runtime } = await renderApp({ path: '/settings' });
-  await press('Reset the app');
-  await press('Cancel');
+  await pressControl('Reset the app');
+  await pressControl('Cancel');
   expect(runtime.stores.areas.getState().areas).toEqual([NAPLES]);
 });

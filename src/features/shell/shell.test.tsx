@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { buildBusStrike, TOMORROW } from '@dev/fixtures/builders';
-import { flushUpdates, getFlapText, press, renderApp, screen } from '@dev/testing/renderApp';
+import { flushUpdates, getFlapText, pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 const strikes = [buildBusStrike(TOMORROW, { id: 'anm' })];
 const payload = { id: 'alert', title: '', body: '', path: '/strike/anm' };
@@ -22,7 +22,7 @@ it('opens the strike of the alert that launched the app', async () => {
 
 it('leads from an unknown route to the Board', async () => {
   await renderApp({ path: '/no-such-page' });
-  await press('Go to the board');
+  await pressControl('Go to the board');
   expect(getFlapText('Today')).toBe('NO STRIKE');
 });
 
@@ -34,7 +34,7 @@ it('recovers from a rendering error through Try again', async () => {
   await renderApp({ configure: ({ clock }) => (clock.getTimeZone = getTimeZone) });
   getTimeZone.mockReturnValue('Europe/Rome');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getFlapText('Today')).toBe('NO STRIKE');
   consoleError.mockRestore();

@@ -10,7 +10,7 @@ import {
   ROME,
   TOMORROW,
 } from '@dev/fixtures/builders';
-import { getSharedText, press, renderApp, screen } from '@dev/testing/renderApp';
+import { getSharedText, pressControl, renderApp, screen } from '@dev/testing/renderApp';
 
 function openStrike(strike, { others = [], ...options } = {}) {
   return renderApp({ path: `/strike/${strike.id}`, strikes: [strike, ...others], ...options });
@@ -29,7 +29,7 @@ describe('deep link', () => {
 
   it('leads back to the Board', async () => {
     const { getPathname } = await openStrike(buildBusStrike());
-    await press('Back');
+    await pressControl('Back');
     expect(getPathname()).toBe('/');
   });
 
@@ -53,7 +53,7 @@ describe('content', () => {
 
   it('links to the long-distance list', async () => {
     await openStrike(buildRailStrike());
-    await press(/^Frecce and Intercity/, 'link');
+    await pressControl(/^Frecce and Intercity/, 'link');
     expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringContaining('trenitalia.com'));
   });
 
@@ -88,7 +88,7 @@ describe('content', () => {
 
   it('links to the operator’s notices under What to do', async () => {
     await openStrike(buildBusStrike());
-    await press(/^Read ANM’s notice/, 'link');
+    await pressControl(/^Read ANM’s notice/, 'link');
     expect(openBrowserAsync).toHaveBeenCalledWith('https://www.anm.it/');
   });
 
@@ -103,9 +103,17 @@ describe('content', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
   });
 
+  it('leads from a called-off notice to one that still stands', async () => {
+    const others = [buildBusStrike(TOMORROW, { id: 'standing' })];
+    const cancelled = buildBusStrike(TOMORROW, { status: 'cancelled' });
+    const { getPathname } = await openStrike(cancelled, { others });
+    await pressControl('Open');
+    expect(getPathname()).toBe('/strike/standing');
+  });
+
   it('follows the company', async () => {
     const { runtime } = await openStrike(buildBusStrike());
-    await press(/^Follow ANM/, 'switch');
+    await pressControl(/^Follow ANM/, 'switch');
     expect(runtime.stores.followed.getState().companies).toMatchObject([{ name: 'ANM' }]);
   });
 
@@ -133,7 +141,7 @@ it('shares one strike as a message', async () => {
 describe('calendar', () => {
   it('adds a strike with known hours at its instants', async () => {
     const { services } = await openStrike(buildRailStrike());
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
     expect(services.calendar.events[0].period).toEqual({
       isAllDay: false,
       startMs: Date.parse('2027-01-19T20:00Z'),
@@ -143,7 +151,7 @@ describe('calendar', () => {
 
   it('adds a strike with unknown hours as an all-day event', async () => {
     const { services } = await openStrike(buildGeneralStrike());
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
     expect(services.calendar.events[0].period).toEqual({
       isAllDay: true,
       firstDay: TOMORROW,
@@ -156,14 +164,14 @@ describe('calendar', () => {
     ['cancelled', 'Nothing was added.'],
   ])('reports the result %s', async (result, expected) => {
     await openStrike(buildBusStrike(), { configure: ({ calendar }) => (calendar.result = result) });
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
   });
 
   it('reports a calendar that cannot open', async () => {
     const { services } = await openStrike(buildBusStrike());
     jest.spyOn(services.calendar, 'addEvent').mockRejectedValue(new Error('no calendar app'));
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t open your calendar/);
   });
 });

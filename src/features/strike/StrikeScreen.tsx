@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Banner } from '@/components/Banner';
 import { Button, RoundButton } from '@/components/Button';
 import { RowCard, SectionTitle } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -20,11 +21,17 @@ import { getRegionName, type Place } from '@/core/geography';
 import { useSelectedArea, useStores, useStrikeList, type ListStatus } from '@/core/hooks';
 import { getLocalCompanies } from '@/core/strikes/companies';
 import type { Entry } from '@/core/strikes/entries';
+import { getStrikePath } from '@/core/strikes/strike';
 import { useShareText } from '@/core/useSystemActions';
 import { spacing } from '@/theme/tokens';
 
 import { listAdviceRows } from './adviceRows';
-import { formatHeadline, formatPeriod, formatStrikeShareText } from './detailText';
+import {
+  formatHeadline,
+  formatPeriod,
+  formatStrikeShareText,
+  STANDING_STRIKE_SENTENCE,
+} from './detailText';
 import { FactsCard } from './FactsCard';
 import { findStrikeDetail, type StrikeDetail } from './findStrikeDetail';
 import { listGuaranteeRows } from './guaranteeRows';
@@ -55,7 +62,7 @@ function Heading({ entry }: { entry: Entry }) {
 
 function ListedStrike({ detail, status }: { detail: StrikeDetail; status: ListStatus }) {
   const shareText = useShareText();
-  const { entry } = detail;
+  const { entry, standingStrike } = detail;
   const { snapshot, isFresh } = status;
   const stopsServices = entry.status === 'active' && entry.windows.length > 0;
   const shareStrike = () => shareText(formatStrikeShareText(detail, snapshot, isFresh));
@@ -70,6 +77,14 @@ function ListedStrike({ detail, status }: { detail: StrikeDetail; status: ListSt
       <ListStatusBanner status={status} />
       <TimeZoneNote />
       <StrikeFlags entry={entry} />
+      {standingStrike && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={STANDING_STRIKE_SENTENCE}
+          action={{ label: 'Open', onPress: () => router.push(getStrikePath(standingStrike.id)) }}
+        />
+      )}
       {stopsServices && <TimelineCard detail={detail} />}
       {stopsServices && <InformationCard rows={listGuaranteeRows(detail)} />}
       <StrikeActions detail={detail} snapshot={snapshot} onShare={shareStrike} />

@@ -32,6 +32,8 @@ const STRIKE_NAMES: Record<Sector, string> = {
   other: 'support staff strike',
 };
 
+export const STANDING_STRIKE_SENTENCE = 'Another notice for the same day still stands.';
+
 const CALLED_OFF_PREFIXES: Record<Entry['status'], string> = {
   active: '',
   cancelled: 'CALLED OFF: ',
@@ -116,5 +118,7 @@ export function formatStrikeShareText(
   isFresh: boolean,
 ): string {
   const headline = `${CALLED_OFF_PREFIXES[detail.entry.status]}${formatHeadline(detail.entry)}`;
-  return formatSharedText([[headline, ...listSummaryLines(detail)].join('\n')], snapshot, isFresh);
+  const lines = [headline, ...listSummaryLines(detail)];
+  if (detail.standingStrike) lines.push(STANDING_STRIKE_SENTENCE);
+  return formatSharedText([lines.join('\n')], snapshot, isFresh);
 }

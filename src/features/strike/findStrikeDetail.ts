@@ -1,12 +1,14 @@
 import type { Place } from '@/core/geography';
 import { createEntry, getEntryKey, type Entry } from '@/core/strikes/entries';
 import { affectsPlaces } from '@/core/strikes/matching';
-import type { Strike } from '@/core/strikes/strike';
+import { isSameStoppage, isStanding, type Strike } from '@/core/strikes/strike';
 
 export interface StrikeDetail {
   /** Every notice of the entry in `places`, with all its windows. */
   entry: Entry;
   places: readonly Place[];
+  /** For a called-off strike, an active one of the same company, place and day. */
+  standingStrike: Strike | undefined;
 }
 
 /**
@@ -26,5 +28,11 @@ export function findStrikeDetail(
     (other) => other !== strike && getEntryKey(other) === key && affectsPlaces(other, places),
   );
   const toNotice = (member: Strike) => ({ strike: member, windows: member.windows });
-  return { entry: createEntry([toNotice(strike), ...others.map(toNotice)]), places };
+  return {
+    entry: createEntry([toNotice(strike), ...others.map(toNotice)]),
+    places,
+    standingStrike: strikes.find(
+      (other) => strike.status !== 'active' && isStanding(other) && isSameStoppage(strike, other),
+    ),
+  };
 }

@@ -9,7 +9,7 @@ import {
   enterText,
   getFlapText,
   getSharedText,
-  press,
+  pressControl,
   renderApp,
   screen,
 } from '@dev/testing/renderApp';
@@ -45,13 +45,13 @@ const offlineOptions = {
 test('trip: choosing regions and dates gives a row for each day', async () => {
   await renderApp({ path: '/trip', strikes: [buildRailStrike()] });
 
-  await press(/^Choose regions/);
-  await press('Lazio', 'checkbox');
-  await press('Done');
-  await press(/When$/);
+  await pressControl(/^Choose regions/);
+  await pressControl('Lazio', 'checkbox');
+  await pressControl('Done');
+  await pressControl(/When$/);
   await enterText('First day', '2027-01-18');
   await enterText('Last day', '2027-01-21');
-  await press('Done');
+  await pressControl('Done');
 
   expect(listDayLabels()).toEqual([
     'Mon 18 Jan: None listed',
@@ -95,7 +95,7 @@ test.each([
 ])('trip: a departure at %s is "%s"', async (time, verdict, explanation) => {
   await renderTrip(ONE_DAY);
 
-  await press('Check a departure time', 'switch');
+  await pressControl('Check a departure time', 'switch');
   await enterText('Departure time', time);
 
   expect(screen.getByText(verdict)).toBeVisible();
@@ -132,20 +132,20 @@ test('trip: followed companies hide nothing', async () => {
 
 test('trip: a day opens its strikes', async () => {
   await renderTrip();
-  await press(/^Wed 20 Jan/);
-  await press(/^All rail companies/);
+  await pressControl(/^Wed 20 Jan/);
+  await pressControl(/^All rail companies/);
   expect(screen.getByRole('heading', { name: 'National rail strike' })).toBeVisible();
 });
 
 test('trip: a sixth region cannot be chosen', async () => {
   await renderTrip({ regions: ['lazio', 'toscana', 'umbria', 'marche', 'molise'] });
-  await press(/Where$/);
+  await pressControl(/Where$/);
   expect(screen.getByRole('checkbox', { name: 'Veneto' })).toBeDisabled();
 });
 
 test('trip: an earlier first day shortens the trip to 31 days', async () => {
   const { runtime } = await renderTrip({ firstDay: '2027-03-01', lastDay: '2027-03-10' });
-  await press(/When$/);
+  await pressControl(/When$/);
   await enterText('First day', '2027-02-01');
   expect(runtime.stores.trip.getState().trip.lastDay).toBe('2027-03-03');
 });
@@ -162,7 +162,7 @@ test('trip: a trip that is over is forgotten', async () => {
 
 test('trip: a trip is not a saved area', async () => {
   const { runtime } = await renderTrip();
-  await press('Flights', 'checkbox');
+  await pressControl('Flights', 'checkbox');
   expect(runtime.stores.areas.getState().areas).toEqual([NAPLES]);
 });
 

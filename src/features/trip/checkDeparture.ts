@@ -34,10 +34,11 @@ function checkSector(
   places: Place[],
 ): SectorVerdict {
   const timeline = getTimeline(notices, day, places);
-  const contains = (intervals: Interval[]) => intervals.some((at) => containsPoint(at, minute));
+  const containsMinute = (intervals: Interval[]) =>
+    intervals.some((at) => containsPoint(at, minute));
   const windows = notices.flatMap((notice) => notice.windows);
-  if (contains(timeline.strike)) return { verdict: 'atRisk', windows, services: [] };
-  if (contains(timeline.varies)) return { verdict: 'hoursUnknown', windows, services: [] };
+  if (containsMinute(timeline.strike)) return { verdict: 'atRisk', windows, services: [] };
+  if (containsMinute(timeline.varies)) return { verdict: 'hoursUnknown', windows, services: [] };
   const services = getDayGuarantees(notices, day, places).map(({ operator, service }) =>
     [operator?.name, service.toLowerCase()].filter(Boolean).join(' '),
   );

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { FAKE_PURCHASE_TOKEN } from '@dev/services/FakeBilling';
 import { EXPIRED_TRIAL } from '@dev/testing/createTestRuntime';
-import { press, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
+import { pressControl, renderApp, returnToForeground, screen } from '@dev/testing/renderApp';
 
 function renderUpgrade(billingFields = {}) {
   return renderApp({
@@ -13,14 +13,14 @@ function renderUpgrade(billingFields = {}) {
 
 it.each([/^Unlock/, /^Restore/])('unlocks after a successful %s', async (buttonName) => {
   await renderUpgrade({ restoreOutcome: 'success' });
-  await press(buttonName);
+  await pressControl(buttonName);
   expect(screen.getByText('Everything is unlocked')).toBeVisible();
 });
 
 it('keeps the token in secure storage only', async () => {
   const { services } = await renderUpgrade();
 
-  await press(/^Unlock/);
+  await pressControl(/^Unlock/);
 
   const plainStorage = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect([...services.secureStorage.items.values()]).toEqual([FAKE_PURCHASE_TOKEN]);
@@ -36,7 +36,7 @@ it.each([
 ])('explains the outcome %s and stays free', async (outcome, buttonName, expected) => {
   const { runtime } = await renderUpgrade({ purchaseOutcome: outcome, restoreOutcome: outcome });
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
   expect(runtime.stores.entitlement.getState().hasPurchase).toBe(false);
@@ -49,7 +49,7 @@ it('says at once that the store is unavailable', async () => {
 
 it('unlocks when a pending purchase completes', async () => {
   const { services } = await renderUpgrade({ purchaseOutcome: 'pending' });
-  await press(/^Unlock/);
+  await pressControl(/^Unlock/);
 
   services.billing.entitlementToken = 'token';
   await returnToForeground();
