@@ -30,7 +30,6 @@ export function ConfirmDialog({
       <Modal
         visible={isOpen}
         onDismiss={onCancel}
-        style={styles.overlay}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -49,8 +48,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  // Paper's default margins would leave the status bar and the home bar undimmed.
-  overlay: { marginTop: 0, marginBottom: 0 },
   dialog: { maxHeight: '85%', marginHorizontal: spacing.xl, borderRadius: radius.board },
   content: { gap: spacing.sm, padding: spacing.xl },
   message: { marginBottom: spacing.sm },

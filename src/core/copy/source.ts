@@ -43,7 +43,7 @@ export function formatSourceLine(snapshot: Snapshot | null, fallback = TRANSPORT
 export function formatUnavailableSentence(snapshot: Snapshot | null): string {
   if (!snapshot?.listDate) return 'We couldn’t download the official list, so we can’t say.';
   const listDate = formatNumericDay(snapshot.listDate);
-  return `We couldn’t download today’s list, so we can’t say. The last list is from ${listDate}.`;
+  return `We couldn’t update the list, so we can’t say. The last one is from ${listDate}.`;
 }
 
 /** Joins the paragraphs of a message and ends it with the source, list date and link. */

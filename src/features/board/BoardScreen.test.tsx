@@ -157,6 +157,11 @@ describe('content', () => {
     expect(screen.getByRole('button', { name: /^School strike tomorrow, Turnout/ })).toBeVisible();
   });
 
+  it('qualifies NO STRIKE on the day of a school strike', async () => {
+    await renderApp({ schoolStrikes: [buildSchoolStrike(TOMORROW)] });
+    expect(screen.getByText(/^No transport strikes .* but there is a school strike/)).toBeVisible();
+  });
+
   it('links to the official list', async () => {
     await renderApp();
     await pressControl('Open the official list', 'link');

@@ -10,6 +10,7 @@ import { ScreenFrame, screenStyles } from '@/components/Screen';
 import { SourceFooter } from '@/components/SourceFooter';
 import type { Area } from '@/core/areas';
 import { useRuntime, useSelectedArea, useStrikeList, useToday } from '@/core/hooks';
+import { useSchools } from '@/core/useSchools';
 import { useShareText } from '@/core/useSystemActions';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -25,6 +26,7 @@ function AreaBoard({ area }: { area: Area }) {
   const shareText = useShareText();
   const today = useToday();
   const { strikes, ...status } = useStrikeList();
+  const schoolDays = useSchools().days;
   const followed = useStore(stores.followed).companies;
   const [showsHidden, setShowsHidden] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -34,7 +36,8 @@ function AreaBoard({ area }: { area: Area }) {
     () => deriveBoard({ strikes, area, followed, showsHidden, today, isFresh }),
     [strikes, area, followed, showsHidden, today, isFresh],
   );
-  const context = { area, hidden: showsHidden ? [] : board.hidden, snapshot, isFresh };
+  const hidden = showsHidden ? [] : board.hidden;
+  const context = { area, hidden, schoolDays, snapshot, isFresh };
 
   async function refreshLists(): Promise<void> {
     setIsRefreshing(true);

@@ -5,6 +5,7 @@ import { ANSWER_LABELS, formatSectorSelection } from '@/core/copy/labels';
 import { formatStrikeSentence } from '@/core/copy/sentences';
 import { formatSharedText, formatUnavailableSentence } from '@/core/copy/source';
 import { joinPlaceNames } from '@/core/geography';
+import type { SchoolDay } from '@/core/schools';
 import { getDayStatus, type DayStatus } from '@/core/strikes/dayStatus';
 import type { Entry } from '@/core/strikes/entries';
 import { getLiveStatus } from '@/core/strikes/liveStatus';
@@ -20,6 +21,7 @@ export interface BoardContext {
   area: Area;
   /** The entries that following keeps off the board. */
   hidden: readonly Entry[];
+  schoolDays: readonly SchoolDay[];
   snapshot: Snapshot | null;
   isFresh: boolean;
 }
@@ -28,13 +30,17 @@ export function formatDaySentence(status: DayStatus, context: BoardContext, now:
   if (status.answer === 'strike') return formatStrikeSentence(status, now);
   if (status.answer === 'unavailable') return formatUnavailableSentence(context.snapshot);
 
-  const { area, hidden } = context;
+  const { area, hidden, schoolDays } = context;
   const when = status.day === now.day ? 'today' : 'tomorrow';
   if (getDayStatus(hidden, status.day, true).answer === 'strike') {
     return `No strikes are listed for the companies you follow ${when}, but there is one at another company.`;
   }
   const sectors = area.sectors.length < SELECTABLE_SECTORS.length ? 'your sectors in ' : '';
-  return `No strikes are listed for ${sectors}${joinPlaceNames([area])} ${when}.`;
+  const scope = `${sectors}${joinPlaceNames([area])} ${when}`;
+  const schoolDay = schoolDays.find(({ day }) => day === status.day);
+  return schoolDay?.status === 'strike'
+    ? `No transport strikes are listed for ${scope}, but there is a school strike.`
+    : `No strikes are listed for ${scope}.`;
 }
 
 export function formatWeekLine(week: readonly DayStatus[]): string {

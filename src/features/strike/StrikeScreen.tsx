@@ -116,7 +116,7 @@ function UnlistedStrike({ status }: { status: ListStatus }) {
       }
     : {
         title: 'We can’t find this strike',
-        message: 'It isn’t in the last list we downloaded, and we couldn’t get a newer one.',
+        message: 'We couldn’t download an up-to-date list to look for it. Try again in a moment.',
       };
   return (
     <Screen header={<BackBar />}>

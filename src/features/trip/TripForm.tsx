@@ -1,22 +1,19 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { SectorChips } from '@/components/SectorChips';
+import { SectorField } from '@/components/SectorField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { getRegionName } from '@/core/geography';
 import { useServices } from '@/core/hooks';
 import type { Trip } from '@/core/stores/schemas';
 import { formatDayRange } from '@/lib/days';
 import { joinWords } from '@/lib/text';
-import { spacing } from '@/theme/tokens';
 
+import { TRIP_SECTORS } from './checkTrip';
 import { DatesSheet } from './DatesSheet';
 import { RegionsSheet } from './RegionsSheet';
 
-/** A general strike shows through the sectors that it stops, so it needs no chip. */
-const TRIP_SECTORS = ['train', 'bus_metro', 'flight', 'ferry', 'taxi_ncc'] as const;
 const DEFAULT_DEPARTURE_TIME = '09:00';
 
 interface Props {
@@ -68,18 +65,12 @@ export function TripForm({ trip, onChange }: Props) {
           />
         )}
       </RowCard>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
-        <SectorChips
-          options={TRIP_SECTORS}
-          selected={trip.sectors}
-          onChange={(sectors) => onChange({ sectors })}
-        />
-      </ScrollView>
+      <SectorField
+        options={TRIP_SECTORS}
+        selected={trip.sectors}
+        onChange={(sectors) => onChange({ sectors })}
+      />
+
       <RegionsSheet
         isOpen={openSheet === 'regions'}
         selected={trip.regions}
@@ -95,8 +86,3 @@ export function TripForm({ trip, onChange }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chipScroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -51,9 +51,7 @@ export function TripScreen() {
   const answer = check ? getFlapAnswer(check.answer, status.isLoading) : 'blank';
 
   function getSentence(): string {
-    if (trip.regions.length === 0)
-      return 'Choose where and when you travel, and we’ll check each day.';
-    if (!check) return 'Choose at least one way to travel.';
+    if (!check) return 'Choose where, when and how you travel, and we’ll check each day.';
     return answer === 'loading' ? LOADING_SENTENCE : formatTripSentence(check, status.snapshot);
   }
 

@@ -8,6 +8,8 @@ import type { Strike } from '@/core/strikes/strike';
 import { getWindowsOnDay, type StrikeWindow } from '@/core/strikes/windows';
 import { addDays, listDays, type IsoDay } from '@/lib/days';
 
+/** A general strike shows through the sectors that it stops, so it needs no chip. */
+export const TRIP_SECTORS = ['train', 'bus_metro', 'flight', 'ferry', 'taxi_ncc'] as const;
 export const MAX_TRIP_REGIONS = 5;
 export const MAX_TRIP_DAYS = 31;
 /** The legal minimum notice. A strike on a later day can still be called. */

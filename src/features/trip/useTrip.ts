@@ -6,7 +6,7 @@ import type { Trip } from '@/core/stores/schemas';
 import { addDays, parseTime, type IsoDay } from '@/lib/days';
 
 import { checkDeparture, type DepartureCheck } from './checkDeparture';
-import { checkTrip, type TripCheck } from './checkTrip';
+import { checkTrip, TRIP_SECTORS, type TripCheck } from './checkTrip';
 
 /** Returns the stored trip without its past days, or a blank one when it is over. */
 export function getCurrentTrip(stored: Trip | null, today: IsoDay): Trip {
@@ -15,7 +15,7 @@ export function getCurrentTrip(stored: Trip | null, today: IsoDay): Trip {
       regions: [],
       firstDay: today,
       lastDay: addDays(today, 6),
-      sectors: ['train', 'bus_metro', 'flight'],
+      sectors: [...TRIP_SECTORS],
       departureTime: null,
     };
   }

@@ -26,7 +26,7 @@ const OUTCOME_BANNERS: Record<Outcome, BannerProps | null> = {
   },
   storeUnavailable: {
     icon: 'store-off-outline',
-    message: 'The store is unavailable, so the upgrade can’t be bought or restored right now.',
+    message: 'The store is unavailable right now.',
   },
   failed: {
     icon: 'alert-circle-outline',
