@@ -92,5 +92,6 @@ export async function captureScenario(browser, appUrl, capture) {
   if (isFullLength) await expandViewport(page);
   await page.screenshot({ path: filePath });
   await page.context().close();
-  return errors;
+  const { expectedError } = scenario;
+  return errors.filter((error) => !expectedError || !error.includes(expectedError));
 }

@@ -127,7 +127,7 @@ export const screenStyles = StyleSheet.create({
   stack: { flexGrow: 1, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
   title: { flexShrink: 1 },
-  wrappingBar: { flexWrap: 'wrap' },
+  wrappingBar: { flexWrap: 'wrap', alignContent: 'center' },
   bar: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

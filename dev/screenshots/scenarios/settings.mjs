@@ -14,6 +14,15 @@ const following = buildStorage(undefined, {
 });
 const enterQuery = (text) => (page) => page.getByLabel('Search a company or city').fill(text);
 
+const INJECTED_ERROR = 'Injected rendering error';
+
+/** Runs in the page. The Trip tab formats dates as it renders, and the error screen does not. */
+function breakDateFormatting(message) {
+  Reflect.set(Date.prototype, 'getUTCDay', () => {
+    throw new Error(message);
+  });
+}
+
 export default [
   { name: 'settings', path: '/settings', storage: naples, isFullLength: true },
   {
@@ -37,5 +46,14 @@ export default [
   { name: 'companies', path: '/companies', storage: following },
   { name: 'companies-search', path: '/companies', storage: following, steps: enterQuery('atm') },
   { name: 'companies-no-match', path: '/companies', storage: naples, steps: enterQuery('zzz') },
+  {
+    name: 'error-boundary',
+    storage: naples,
+    expectedError: INJECTED_ERROR,
+    steps: async (page) => {
+      await page.evaluate(breakDateFormatting, INJECTED_ERROR);
+      await page.getByRole('tab', { name: 'Trip' }).click();
+    },
+  },
   { name: 'not-found', path: '/no-such-page', storage: naples },
 ];
