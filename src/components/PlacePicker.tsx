@@ -7,7 +7,7 @@ import {
   searchRegions,
   type Place,
 } from '@/core/geography';
-import { matchesQuery } from '@/lib/text';
+import { matchesQuery, rankByQuery } from '@/lib/text';
 
 import { RowCard } from './Card';
 import { EmptyState } from './EmptyState';
@@ -31,26 +31,42 @@ interface Props<Selected> {
   onSelect: (place: Place) => void;
 }
 
+interface PlaceOption extends Place {
+  label: string;
+  hint?: string;
+  names: string[];
+}
+
+const ALL_ITALY_OPTION: PlaceOption = {
+  label: 'All Italy',
+  names: ['All Italy', 'Italia'],
+  region: ALL_ITALY,
+  province: null,
+};
+
+function listRegionOptions(query: string): PlaceOption[] {
+  const country = matchesQuery(ALL_ITALY_OPTION.names, query) ? [ALL_ITALY_OPTION] : [];
+  const regions = searchRegions(query).map(({ name, italianName, code }) => ({
+    label: name,
+    hint: italianName,
+    names: [name, italianName],
+    region: code,
+    province: null,
+  }));
+  const provinces = (query.trim() ? searchProvinces(query) : []).map(({ region, province }) => ({
+    label: province.name,
+    hint: region.name,
+    names: province.capitals,
+    region: region.code,
+    province: province.code,
+  }));
+  return rankByQuery<PlaceOption>([...country, ...regions, ...provinces], query);
+}
+
 /** Lists the regions. A search also finds provinces, by name or by capital. */
 export function RegionPicker({ selected, onSelect }: Props<Place | null>) {
   const [query, setQuery] = useState('');
-  const options = [
-    ...(matchesQuery(['All Italy', 'Italia'], query)
-      ? [{ label: 'All Italy', hint: undefined, region: ALL_ITALY, province: null }]
-      : []),
-    ...searchRegions(query).map(({ name, italianName, code }) => ({
-      label: name,
-      hint: italianName,
-      region: code,
-      province: null,
-    })),
-    ...(query.trim() ? searchProvinces(query) : []).map(({ region, province }) => ({
-      label: province.name,
-      hint: region.name,
-      region: region.code,
-      province: province.code,
-    })),
-  ];
+  const options = listRegionOptions(query);
   const hasSelectedProvince = options.some(({ province }) => province === selected?.province);
   const selectedProvince = hasSelectedProvince ? selected?.province : null;
   return (

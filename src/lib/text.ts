@@ -15,6 +15,17 @@ export function matchesQuery(names: readonly string[], query: string): boolean {
   });
 }
 
+/** Moves first the items with a name that starts with `query`: Rome before Emilia-Romagna. */
+export function rankByQuery<Item extends { names: readonly string[] }>(
+  items: readonly Item[],
+  query: string,
+): Item[] {
+  const foldedQuery = foldText(query);
+  const getRank = ({ names }: Item) =>
+    names.some((name) => foldText(name).startsWith(foldedQuery)) ? 0 : 1;
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
 /** Replaces control and bidirectional-override characters, which can reorder or hide text. */
 export function replaceControlCharacters(text: string): string {
   return text.replace(/[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]+/g, ' ');
@@ -26,9 +37,9 @@ export function joinWords(words: readonly string[]): string {
   return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
 
-/** Like `joinWords`, but ends in "and 3 more" when there are over `maxCount` words. */
+/** Like `joinWords`, but ends in "and 3 more" when several words follow the first `maxCount`. */
 export function joinFirstWords(words: readonly string[], maxCount: number): string {
-  if (words.length <= maxCount) return joinWords(words);
+  if (words.length <= maxCount + 1) return joinWords(words);
   return joinWords([...words.slice(0, maxCount), `${words.length - maxCount} more`]);
 }
 

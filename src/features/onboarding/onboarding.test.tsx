@@ -15,6 +15,12 @@ it('saves the province of a city found by its Italian name', async () => {
   ]);
 });
 
+it('lists Rome before Emilia-Romagna for "Roma"', async () => {
+  await renderStep('/onboarding');
+  await enterText('Search a region or city', 'Roma');
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Rome, Lazio');
+});
+
 it('skips the province for All Italy', async () => {
   const { getPathname } = await renderStep('/onboarding');
 

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { REGIONS, searchProvinces, searchRegions } from '@/core/geography';
 import { toggleItem } from '@/lib/collections';
-import { joinFirstWords } from '@/lib/text';
+import { joinFirstWords, rankByQuery } from '@/lib/text';
 
 import { MAX_TRIP_REGIONS } from './checkTrip';
 
@@ -16,12 +16,16 @@ import { MAX_TRIP_REGIONS } from './checkTrip';
 function listOptions(query: string) {
   const namedRegions = searchRegions(query);
   const provinces = searchProvinces(query);
-  return REGIONS.flatMap((region) => {
-    if (namedRegions.includes(region)) return [{ region, hint: region.italianName }];
+  const options = REGIONS.flatMap((region) => {
+    if (namedRegions.includes(region)) {
+      return [{ region, hint: region.italianName, names: [region.name, region.italianName] }];
+    }
     const cities = provinces.filter((match) => match.region === region);
     const cityNames = cities.map(({ province }) => province.name);
-    return cities.length > 0 ? [{ region, hint: joinFirstWords(cityNames, 2) }] : [];
+    const names = cities.flatMap(({ province }) => province.capitals);
+    return cities.length > 0 ? [{ region, hint: joinFirstWords(cityNames, 2), names }] : [];
   });
+  return rankByQuery(options, query);
 }
 
 interface Props {
