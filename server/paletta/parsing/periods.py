@@ -49,7 +49,9 @@ def resolve_statement(statement: Statement, listed: ListedDays) -> list[Period]:
     if not all(resolved_spans) or len(statement.ranges) * len(days) > MAX_INTERVAL_COUNT:
         return [_widen_to_days(statement, statement.ranges, days, listed)]
     periods = [
-        period for each in statement.ranges for period in _resolve(each, statement, days, listed)
+        period
+        for each in statement.ranges
+        for period in _resolve_range(each, statement, days, listed)
     ]
     if Kind.UNREADABLE in statement.kinds:
         periods.append(_widen_to_days(statement, [], days, listed))
@@ -87,7 +89,7 @@ def _widen_to_days(
     return WholeDays(frozenset([*days, *span_days]), duration_hours=statement.duration_hours)
 
 
-def _resolve(
+def _resolve_range(
     time_range: TimeRange, statement: Statement, days: list[date], listed: ListedDays
 ) -> list[Period]:
     unclear = _widen_to_days(statement, [time_range], days, listed)
