@@ -7,7 +7,7 @@ export default [
     path: '/onboarding',
     steps: (page) => page.getByRole('radio', { name: 'Campania' }).click(),
   },
-  { name: 'onboarding-region-search', path: '/onboarding', steps: enterQuery('mil') },
+  { name: 'onboarding-region-search', path: '/onboarding', steps: enterQuery('roma') },
   { name: 'onboarding-region-no-match', path: '/onboarding', steps: enterQuery('Paris') },
   { name: 'onboarding-province', path: '/onboarding/province?region=campania' },
   { name: 'onboarding-sectors', path: '/onboarding/sectors?region=campania&province=NA' },

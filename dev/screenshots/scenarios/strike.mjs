@@ -37,6 +37,13 @@ export default [
   buildScenario('hours-vary', ({ company }) => company === 'GTT'),
   buildScenario('ministry-order', ({ hasMinistryOrder }) => hasMinistryOrder, { storage: rome }),
   buildScenario('cancelled', ({ status }) => status === 'cancelled'),
+  buildScenario('cancelled-beside-standing', ({ id }) => id === 'cancelled-copy', {
+    editLists: ({ strikeList: { strikes } }) => {
+      const standing = strikes.find(({ company }) => company === 'ANM');
+      strikes.push({ ...standing, id: 'cancelled-copy', status: 'cancelled' });
+    },
+    isFullLength: false,
+  }),
   buildScenario('removed', ({ status }) => status === 'removed'),
   buildScenario('virtual', ({ isVirtual }) => isVirtual),
   buildScenario('transport-excluded', ({ startDate }) => startDate === '2027-02-08'),
